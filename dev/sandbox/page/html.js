@@ -1,0 +1,14 @@
+import escapeHtml from 'escape-html';
+
+class Markup extends String {}
+
+function renderValue(value) {
+  if (value instanceof Markup) return value;
+  if (Array.isArray(value)) return value.map(renderValue).join('');
+  return value == null || value === false ? '' : escapeHtml(value);
+}
+
+/** Template tag that escapes every value except the result of another `html` template. */
+export function html(strings, ...values) {
+  return new Markup(String.raw({ raw: strings }, ...values.map(renderValue)));
+}
