@@ -1,0 +1,24 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../theme/colors';
+import AppText from './AppText';
+import { useAnnouncement } from './useAnnouncement';
+
+export default function FieldError({ message }) {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <View accessible role="alert" style={styles.row}>
+      <CircleAlert size={16} color={colors.danger} style={styles.icon} />
+      <AppText variant="detailStrong" color="danger">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  icon: { flexShrink: 0 },
+});

@@ -1,0 +1,58 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors } from '../theme/colors';
+import { radii, sizes } from '../theme/layout';
+import { useSurfaceColors } from '../theme/surface';
+
+export default function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  hasBadge = false,
+  isSelected = false,
+  isDisabled = false,
+  style,
+}) {
+  const surfaceColors = useSurfaceColors();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        pressed && { backgroundColor: surfaceColors.surfaceMuted },
+        isSelected && styles.selected,
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      <Icon size={24} color={isSelected ? colors.text : surfaceColors.text} />
+      {hasBadge && <View style={styles.badge} />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selected: { backgroundColor: colors.accentSoft },
+  disabled: { opacity: 0.4 },
+  badge: {
+    position: 'absolute',
+    top: 9,
+    right: 10,
+    width: 13,
+    height: 13,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.accentPressed,
+  },
+});

@@ -1,0 +1,65 @@
+import { Animated, StyleSheet, View } from 'react-native';
+
+import { colors } from '../theme/colors';
+import { radii, spacing } from '../theme/layout';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
+import AppText from './AppText';
+import { useMountAnimation } from './useMountAnimation';
+
+const appearances = {
+  highlight: { fill: colors.highlight, iconColor: colors.text },
+  warning: { fill: colors.highlight, iconColor: colors.text },
+  accent: { fill: colors.accent, iconColor: colors.text },
+  success: { fill: colors.success, iconColor: colors.surface },
+  danger: { fill: colors.danger, iconColor: colors.surface },
+  neutral: { fill: colors.textOnInverseSecondary, iconColor: colors.text },
+};
+
+export default function StatusHero({
+  icon: Icon,
+  tone = 'highlight',
+  title,
+  titleVariant = 'title',
+  description,
+  children,
+}) {
+  const { isShort } = useLayoutMetrics();
+  const scale = useMountAnimation().interpolate({ inputRange: [0, 1], outputRange: [0.7, 1] });
+  const { fill, iconColor } = appearances[tone];
+  const iconSize = isShort ? 28 : 38;
+
+  return (
+    <View style={styles.hero}>
+      <Animated.View
+        aria-hidden
+        style={[styles.emblem, { padding: iconSize * 0.45, transform: [{ scale }] }]}
+      >
+        <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: fill }]} />
+        <View style={[styles.disc, { padding: iconSize * 0.53, backgroundColor: fill }]}>
+          <Icon size={iconSize} color={iconColor} />
+        </View>
+      </Animated.View>
+      <AppText variant={titleVariant} role="heading" align="center">
+        {title}
+      </AppText>
+      {description ? (
+        <AppText color="textSecondary" align="center">
+          {description}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  emblem: { marginBottom: spacing.sm },
+  halo: { borderRadius: radii.pill, opacity: 0.2 },
+  disc: { borderRadius: radii.pill },
+});
