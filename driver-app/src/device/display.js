@@ -1,0 +1,30 @@
+import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+
+/** Each function returns its own cleanup, so it can be passed to `useFocusEffect` as it is. */
+export const display = {
+  preventCapture() {
+    const tag = randomUUID();
+    preventScreenCaptureAsync(tag);
+    return () => {
+      allowScreenCaptureAsync(tag);
+    };
+  },
+
+  keepAwake() {
+    const tag = randomUUID();
+    activateKeepAwakeAsync(tag);
+    return () => {
+      deactivateKeepAwake(tag);
+    };
+  },
+
+  lockLandscape() {
+    lockAsync(OrientationLock.LANDSCAPE);
+    return () => {
+      lockAsync(OrientationLock.PORTRAIT_UP);
+    };
+  },
+};

@@ -1,0 +1,46 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+// Without a handler, a notification that arrives in the foreground is discarded.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android 13 shows its permission prompt only once a channel exists. `app.json` names this id. */
+export async function createNotificationChannel() {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync('account', {
+      name: 'Avisos da conta',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
+export const push = {
+  /** Returns the APNs or FCM token. Rejects offline, and in a build with no push credentials. */
+  async getToken() {
+    await createNotificationChannel();
+    const { type, data } = await Notifications.getDevicePushTokenAsync();
+    return { platform: type, token: data };
+  },
+
+  /** Calls `listener(data)` once for each tap, including the one that launched the app. */
+  subscribeToTaps(listener) {
+    function handleResponse(response) {
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.content.data);
+    }
+
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) {
+      handleResponse(launchResponse);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { findTabRoute } from './routes';
+import TabBar from './TabBar';
+import { TABS } from './tabs';
+
+const Tab = createBottomTabNavigator();
+
+const tabRoutes = Object.keys(TABS).map(findTabRoute).filter(Boolean);
+
+export default function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {tabRoutes.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

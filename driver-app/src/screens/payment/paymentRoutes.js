@@ -1,0 +1,3 @@
+import PaymentStatusScreen from './PaymentStatusScreen';
+
+export default [{ name: 'PaymentStatus', component: PaymentStatusScreen }];

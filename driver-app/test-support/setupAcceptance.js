@@ -1,0 +1,5 @@
+import { configure } from '@testing-library/react-native';
+
+import './setup';
+
+configure({ asyncUtilTimeout: 30_000 });
