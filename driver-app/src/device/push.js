@@ -16,6 +16,7 @@ export async function createNotificationChannel() {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync('account', {
       name: 'Avisos da conta',
+      // eslint-disable-next-line import/namespace -- The rule does not see re-exported enums.
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
