@@ -1,3 +1,14 @@
+/// Returns the modulo 10 (Luhn) check digit of `digits`, which must hold only ASCII digits.
+pub fn calculate_mod10_digit(digits: &str) -> char {
+    let remainder = digits
+        .bytes()
+        .rev()
+        .zip([2, 1].into_iter().cycle())
+        .map(|(byte, weight)| (byte - b'0') * weight)
+        .fold(0, |sum, product| (sum + product / 10 + product % 10) % 10);
+    char::from(b'0' + (10 - remainder) % 10)
+}
+
 /// Returns the modulo 11 check digit of `text`, or `None` for remainders 0 and 1, where each
 /// format defines its own digit.
 ///
