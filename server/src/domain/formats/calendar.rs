@@ -28,9 +28,7 @@ pub fn is_clearing_day(day: Date) -> bool {
 
 /// Returns the first clearing day on or after `day`. Saturates at [`Date::MAX`].
 pub fn get_execution_date(day: Date) -> Date {
-    day.series(1.day())
-        .find(|candidate| is_clearing_day(*candidate))
-        .unwrap_or(Date::MAX)
+    day.series(1.day()).find(|candidate| is_clearing_day(*candidate)).unwrap_or(Date::MAX)
 }
 
 /// Whether `instant` is from 20:00:00 through 05:59:59 in Brasília.
@@ -108,21 +106,14 @@ mod tests {
         let expected = "2027-01-12T20:00-03:00".parse().unwrap();
 
         for instant in ["2027-01-12T20:00-03:00", "2027-01-13T05:59:59-03:00"] {
-            assert_eq!(
-                get_night_period_start(instant.parse().unwrap()),
-                Some(expected)
-            );
+            assert_eq!(get_night_period_start(instant.parse().unwrap()), Some(expected));
         }
     }
 
     #[test]
     fn easter_matches_extreme_and_corrected_years() {
-        for expected in [
-            date(2038, 4, 25),
-            date(2049, 4, 18),
-            date(2076, 4, 19),
-            date(2285, 3, 22),
-        ] {
+        for expected in [date(2038, 4, 25), date(2049, 4, 18), date(2076, 4, 19), date(2285, 3, 22)]
+        {
             assert_eq!(calculate_easter_sunday(expected.year()), expected);
         }
     }

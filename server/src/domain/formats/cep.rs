@@ -81,9 +81,7 @@ impl Cep {
 
 fn find_uf(cep_digits: &str) -> Option<Uf> {
     let prefix = cep_digits[..5].parse().ok()?;
-    let (uf, _) = UF_RANGES
-        .iter()
-        .find(|(_, range)| range.contains(&prefix))?;
+    let (uf, _) = UF_RANGES.iter().find(|(_, range)| range.contains(&prefix))?;
     Some(Uf((*uf).to_owned()))
 }
 
@@ -154,10 +152,7 @@ mod tests {
 
     #[test]
     fn punctuation_is_normalised() {
-        assert_eq!(
-            Cep::parse(" 01.310-100").unwrap().format_display(),
-            "01310-100"
-        );
+        assert_eq!(Cep::parse(" 01.310-100").unwrap().format_display(), "01310-100");
     }
 
     #[test]

@@ -34,8 +34,5 @@ pub fn has_valid_check_digits(document: &str, max_weight: u32) -> bool {
 
 /// A document of one repeated digit can satisfy the check digits, but is never issued.
 pub fn is_repeated_digit(document: &str) -> bool {
-    document
-        .as_bytes()
-        .windows(2)
-        .all(|pair| pair[0] == pair[1])
+    document.as_bytes().windows(2).all(|pair| pair[0] == pair[1])
 }

@@ -15,9 +15,7 @@ pub(super) const DOMAIN_LABEL: &str = "[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?";
 
 static EMAIL_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     let atom = "[a-z0-9!#$%&'*+/=?^_`{|}~-]+";
-    compile_pattern(&format!(
-        r"^{atom}(?:\.{atom})*@{DOMAIN_LABEL}(?:\.{DOMAIN_LABEL})+$"
-    ))
+    compile_pattern(&format!(r"^{atom}(?:\.{atom})*@{DOMAIN_LABEL}(?:\.{DOMAIN_LABEL})+$"))
 });
 
 /// An e-mail address in lowercase ASCII.

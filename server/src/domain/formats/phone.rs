@@ -21,9 +21,8 @@ impl Phone {
         if matches!(national_number.len(), 8 | 9) {
             return Err(PhoneError::MissingAreaCode);
         }
-        let (area_code, subscriber_number) = national_number
-            .split_at_checked(2)
-            .ok_or(PhoneError::InvalidMobileNumber)?;
+        let (area_code, subscriber_number) =
+            national_number.split_at_checked(2).ok_or(PhoneError::InvalidMobileNumber)?;
         if !area_code.parse().is_ok_and(is_assigned_area_code) {
             return Err(PhoneError::InvalidAreaCode);
         }
@@ -134,10 +133,7 @@ mod tests {
 
     #[test]
     fn area_code_55_is_not_a_country_code() {
-        assert_eq!(
-            Phone::parse("55997683092").unwrap().as_str(),
-            "+5555997683092"
-        );
+        assert_eq!(Phone::parse("55997683092").unwrap().as_str(), "+5555997683092");
     }
 
     #[test]

@@ -74,18 +74,12 @@ mod tests {
 
     #[test]
     fn old_plate_is_displayed_with_hyphen() {
-        assert_eq!(
-            Plate::parse("qbx 4721").unwrap().format_display(),
-            "QBX-4721"
-        );
+        assert_eq!(Plate::parse("qbx 4721").unwrap().format_display(), "QBX-4721");
     }
 
     #[test]
     fn mercosul_plate_is_displayed_without_hyphen() {
-        assert_eq!(
-            Plate::parse("qbx-4h21").unwrap().format_display(),
-            "QBX4H21"
-        );
+        assert_eq!(Plate::parse("qbx-4h21").unwrap().format_display(), "QBX4H21");
     }
 
     #[test]

@@ -19,16 +19,8 @@ const ANY_TEXT: &str = "(?s).{0,60}";
 
 /// Generates arbitrary text, or an input of `file_name` with up to two characters replaced.
 fn generate_input(file_name: &str) -> impl Strategy<Value = String> + use<> {
-    let inputs: Vec<_> = load_vectors(file_name)
-        .into_iter()
-        .map(|case| case.input)
-        .collect();
-    let mutations = (
-        select(inputs),
-        any::<Index>(),
-        0..3_usize,
-        "(?s)[0-9]|.{0,2}",
-    );
+    let inputs: Vec<_> = load_vectors(file_name).into_iter().map(|case| case.input).collect();
+    let mutations = (select(inputs), any::<Index>(), 0..3_usize, "(?s)[0-9]|.{0,2}");
     let mutated_inputs = mutations.prop_map(|(input, index, deletion_count, insertion)| {
         let index = index.index(input.chars().count() + 1);
         let prefix = input.chars().take(index);

@@ -43,11 +43,7 @@ pub fn assert_vectors<E: FormatError>(
 
 /// A fixed seed makes every run check the same cases, so no failure needs to be persisted.
 pub fn create_seeded_config() -> Config {
-    Config {
-        rng_seed: RngSeed::Fixed(163),
-        failure_persistence: None,
-        ..Config::default()
-    }
+    Config { rng_seed: RngSeed::Fixed(163), failure_persistence: None, ..Config::default() }
 }
 
 pub fn generate_pix_key() -> impl Strategy<Value = PixKey> {

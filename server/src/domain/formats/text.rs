@@ -12,17 +12,14 @@ pub(super) fn compile_pattern(pattern: &str) -> Regex {
 
 /// Deletes Unicode format characters and replaces non-breaking spaces with spaces.
 pub(super) fn remove_invisible_characters(input: &str) -> String {
-    FORMAT_CHARACTERS
-        .replace_all(input, "")
-        .replace(['\u{a0}', '\u{202f}'], " ")
+    FORMAT_CHARACTERS.replace_all(input, "").replace(['\u{a0}', '\u{202f}'], " ")
 }
 
 /// Removes invisible characters, replaces typographic dashes with `-`, and trims.
 pub fn sanitise_text(input: &str) -> String {
-    remove_invisible_characters(input).trim().replace(
-        |character| matches!(character, '\u{2010}'..='\u{2015}' | '\u{2212}'),
-        "-",
-    )
+    remove_invisible_characters(input)
+        .trim()
+        .replace(|character| matches!(character, '\u{2010}'..='\u{2015}' | '\u{2212}'), "-")
 }
 
 /// Applies [`sanitise_text`] and deletes a label prefix such as `Meu CPF:`.
@@ -32,10 +29,7 @@ pub fn sanitise_labelled_text(input: &str) -> String {
 
 /// Deletes the punctuation of display masks: whitespace, `.`, `-` and `/`.
 pub(super) fn remove_separators(text: &str) -> String {
-    text.replace(
-        |character: char| character.is_whitespace() || ".-/".contains(character),
-        "",
-    )
+    text.replace(|character: char| character.is_whitespace() || ".-/".contains(character), "")
 }
 
 /// Returns a typed or pasted identifier in uppercase, without its label and separators.
@@ -92,10 +86,7 @@ mod tests {
 
     #[test]
     fn single_line_collapses_whitespace() {
-        assert_eq!(
-            clean_single_line(" Frete\r\n de\u{a0} soja "),
-            "Frete de soja"
-        );
+        assert_eq!(clean_single_line(" Frete\r\n de\u{a0} soja "), "Frete de soja");
     }
 
     #[test]

@@ -24,14 +24,7 @@ const MAX_FUTURE_DAYS: i32 = 5500;
 /// Verifies the field check digits of a line and returns its barcode.
 pub fn parse_line(digits: &str) -> Result<String, BoletoError> {
     let line = pad_line(digits).ok_or(BoletoError::InvalidLength(digits.len()))?;
-    let barcode = [
-        &line[..4],
-        &line[32..],
-        &line[4..9],
-        &line[10..20],
-        &line[21..31],
-    ]
-    .concat();
+    let barcode = [&line[..4], &line[32..], &line[4..9], &line[10..20], &line[21..31]].concat();
     if format_line(&barcode).replace(is_separator, "") != line {
         return Err(BoletoError::InvalidFieldCheckDigit);
     }

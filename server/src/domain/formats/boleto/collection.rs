@@ -41,14 +41,9 @@ fn calculate_check_digit(digits: &str, value_identifier: u8) -> char {
 
 pub fn format_line(barcode: &str) -> String {
     let value_identifier = get_value_identifier(barcode);
-    [
-        &barcode[..11],
-        &barcode[11..22],
-        &barcode[22..33],
-        &barcode[33..],
-    ]
-    .map(|field| format!("{field}-{}", calculate_check_digit(field, value_identifier)))
-    .join(" ")
+    [&barcode[..11], &barcode[11..22], &barcode[22..33], &barcode[33..]]
+        .map(|field| format!("{field}-{}", calculate_check_digit(field, value_identifier)))
+        .join(" ")
 }
 
 pub fn get_segment(barcode: &str) -> u8 {

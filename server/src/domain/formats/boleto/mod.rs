@@ -67,10 +67,7 @@ impl Boleto {
             BoletoType::Bank => bank::validate_barcode(barcode)?,
             BoletoType::Collection => collection::validate_barcode(barcode)?,
         }
-        Ok(Self {
-            boleto_type,
-            barcode: barcode.to_owned(),
-        })
+        Ok(Self { boleto_type, barcode: barcode.to_owned() })
     }
 
     pub fn boleto_type(&self) -> BoletoType {
@@ -113,8 +110,7 @@ impl Boleto {
     }
 
     pub fn get_bank_code(&self) -> Option<&str> {
-        self.get_barcode_of_type(BoletoType::Bank)
-            .map(bank::get_bank_code)
+        self.get_barcode_of_type(BoletoType::Bank).map(bank::get_bank_code)
     }
 
     /// Returns the ISPB of an issuer that has no bank code of its own.
@@ -125,8 +121,7 @@ impl Boleto {
     /// Returns the segment of a collection boleto: 1 municipality, 2 water, 3 electricity and gas,
     /// 4 telecommunications, 5 government, 6 other companies, 7 traffic fines, 9 bank use.
     pub fn get_segment(&self) -> Option<u8> {
-        self.get_barcode_of_type(BoletoType::Collection)
-            .map(collection::get_segment)
+        self.get_barcode_of_type(BoletoType::Collection).map(collection::get_segment)
     }
 
     fn get_barcode_of_type(&self, boleto_type: BoletoType) -> Option<&str> {

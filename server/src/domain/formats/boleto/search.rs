@@ -18,14 +18,11 @@ pub fn find_boleto(text: &str) -> Result<Boleto, BoletoError> {
 fn collect_boletos(text: &str, lengths: &[usize]) -> Vec<Boleto> {
     let mut boletos = Vec::new();
     for sequence in text.split(is_sequence_delimiter) {
-        let groups: Vec<_> = sequence
-            .split(is_separator)
-            .filter(|group| !group.is_empty())
-            .collect();
+        let groups: Vec<_> =
+            sequence.split(is_separator).filter(|group| !group.is_empty()).collect();
         for start_index in 0..groups.len() {
-            let candidates = lengths
-                .iter()
-                .filter_map(|length| join_groups(&groups[start_index..], *length));
+            let candidates =
+                lengths.iter().filter_map(|length| join_groups(&groups[start_index..], *length));
             boletos.extend(candidates.filter_map(|digits| Boleto::parse_digits(&digits).ok()));
         }
     }

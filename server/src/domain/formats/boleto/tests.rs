@@ -11,9 +11,7 @@ const BARCODE: &str = "00197169700000019995974633796742635698427603";
 
 /// Parses the barcode that has the valid general check digit between `prefix` and `suffix`.
 fn complete_barcode(prefix: &str, suffix: &str) -> Boleto {
-    (0..=9)
-        .find_map(|digit| Boleto::parse(&format!("{prefix}{digit}{suffix}")).ok())
-        .unwrap()
+    (0..=9).find_map(|digit| Boleto::parse(&format!("{prefix}{digit}{suffix}")).ok()).unwrap()
 }
 
 fn create_bank_boleto(factor: i32, cents: i64) -> Boleto {
@@ -21,11 +19,8 @@ fn create_bank_boleto(factor: i32, cents: i64) -> Boleto {
 }
 
 fn generate_boleto() -> impl Strategy<Value = Boleto> {
-    prop_oneof![
-        ("[0-7][0-9]{2}9", "[0-9]{39}"),
-        ("8[1-79][6-9]", "[0-9]{40}")
-    ]
-    .prop_map(|(prefix, suffix)| complete_barcode(&prefix, &suffix))
+    prop_oneof![("[0-7][0-9]{2}9", "[0-9]{39}"), ("8[1-79][6-9]", "[0-9]{40}")]
+        .prop_map(|(prefix, suffix)| complete_barcode(&prefix, &suffix))
 }
 
 #[test]
@@ -55,10 +50,7 @@ fn bank_barcode_is_displayed_as_printed_line() {
 fn collection_barcode_is_displayed_as_printed_line() {
     let boleto = Boleto::parse("83650000001873467455965059240731307493287030").unwrap();
 
-    assert_eq!(
-        boleto.format_display(),
-        "83650000001-0 87346745596-0 50592407313-1 07493287030-1"
-    );
+    assert_eq!(boleto.format_display(), "83650000001-0 87346745596-0 50592407313-1 07493287030-1");
 }
 
 #[test]
@@ -78,10 +70,7 @@ fn repeated_line_in_a_message_is_one_boleto() {
 #[test]
 fn factor_outside_the_window_has_no_due_date() {
     for factor in [999, 7186, 7684] {
-        assert_eq!(
-            create_bank_boleto(factor, 100).get_due_date(date(2027, 1, 8)),
-            None
-        );
+        assert_eq!(create_bank_boleto(factor, 100).get_due_date(date(2027, 1, 8)), None);
     }
 }
 

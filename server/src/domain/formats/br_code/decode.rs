@@ -20,16 +20,12 @@ static AMOUNT_PATTERN: LazyLock<Regex> =
     LazyLock::new(|| compile_pattern(r"^(?:[0-9]+\.?|[0-9]*\.[0-9]{1,2})$"));
 /// A domain name and a path. It excludes a scheme, credentials and an IP address.
 static LOCATION_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(&format!(
-        r"(?i-u)^(?:{DOMAIN_LABEL}\.)+[a-z]+(?::[0-9]+)?/[[:graph:]]+$"
-    ))
+    compile_pattern(&format!(r"(?i-u)^(?:{DOMAIN_LABEL}\.)+[a-z]+(?::[0-9]+)?/[[:graph:]]+$"))
 });
 
 /// Whether `input` holds a PIX code, valid or not, rather than a key.
 pub fn contains_br_code(input: &str) -> bool {
-    sanitise_code(input)
-        .split_once(HEADER)
-        .is_some_and(|(_, fields)| contains_pix_gui(fields))
+    sanitise_code(input).split_once(HEADER).is_some_and(|(_, fields)| contains_pix_gui(fields))
 }
 
 /// Decodes the first code in `input`, ignoring the text around it.
@@ -40,10 +36,7 @@ pub fn decode_br_code(input: &str) -> Result<BrCode, BrCodeError> {
     }
     let start_index = text.find(HEADER).ok_or(BrCodeError::CodeNotFound)?;
     let payload = Payload::parse(&text[start_index..])?;
-    let account = payload
-        .account
-        .as_ref()
-        .ok_or(BrCodeError::MissingPixTemplate)?;
+    let account = payload.account.as_ref().ok_or(BrCodeError::MissingPixTemplate)?;
     if payload.root.get(field_id::CURRENCY) != Some(BRL_CURRENCY_CODE) {
         return Err(BrCodeError::UnsupportedCurrency);
     }
@@ -88,9 +81,7 @@ impl<'a> Payload<'a> {
             .get(field_id::CRC)
             .filter(|crc| crc.len() == CRC_LENGTH)
             .ok_or(BrCodeError::MalformedTlv)?;
-        let additional_data = root
-            .get(field_id::ADDITIONAL_DATA_TEMPLATE)
-            .unwrap_or_default();
+        let additional_data = root.get(field_id::ADDITIONAL_DATA_TEMPLATE).unwrap_or_default();
         let payload = Self {
             account: find_pix_template(&root, field_id::MERCHANT_ACCOUNT_TEMPLATES, unit)?,
             recurrence: find_pix_template(&root, field_id::UNRESERVED_TEMPLATES, unit)?
@@ -136,9 +127,7 @@ fn read_kind(payload: &Payload, account: &Fields) -> Result<BrCodeKind, BrCodeEr
     }
     let txid = payload.additional_data.get(field_id::TXID);
     Ok(BrCodeKind::Static {
-        key: key
-            .and_then(PixKey::parse_canonical)
-            .ok_or(BrCodeError::InvalidKey)?,
+        key: key.and_then(PixKey::parse_canonical).ok_or(BrCodeError::InvalidKey)?,
         amount: read_amount(&payload.root)?,
         txid: txid.filter(|txid| *txid != ABSENT_TXID).map(str::to_owned),
     })

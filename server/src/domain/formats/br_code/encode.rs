@@ -59,10 +59,7 @@ fn encode_account_template(code: &NewBrCode) -> Result<String, BrCodeEncodeError
     if template.len() > MAX_VALUE_LENGTH {
         return Err(BrCodeEncodeError::AdditionalInfoTooLong);
     }
-    Ok(encode_field(
-        *field_id::MERCHANT_ACCOUNT_TEMPLATES.start(),
-        &template,
-    ))
+    Ok(encode_field(*field_id::MERCHANT_ACCOUNT_TEMPLATES.start(), &template))
 }
 
 fn encode_amount(amount: Option<Cents>) -> Result<String, BrCodeEncodeError> {

@@ -19,10 +19,7 @@ pub enum BrCodeError {
     InvalidLocation,
     #[error("BR Code key is absent or not in DICT form")]
     InvalidKey,
-    #[error(
-        "BR Code field 54 is not a decimal amount of at most {} cents",
-        Cents::MAX_AMOUNT
-    )]
+    #[error("BR Code field 54 is not a decimal amount of at most {} cents", Cents::MAX_AMOUNT)]
     InvalidAmount,
 }
 

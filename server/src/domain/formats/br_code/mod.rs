@@ -43,11 +43,7 @@ pub struct BrCode {
 #[derive(Clone, Debug, PartialEq, Eq)]
 pub enum BrCodeKind {
     /// Pays `key`. Without `amount`, the payer enters one.
-    Static {
-        key: PixKey,
-        amount: Option<Cents>,
-        txid: Option<String>,
-    },
+    Static { key: PixKey, amount: Option<Cents>, txid: Option<String> },
     /// Pays the charge at `location`, an untrusted URL without a scheme.
     Dynamic { location: String },
     /// Offers recurring payments and has nothing to pay now.

@@ -53,9 +53,7 @@ fn convert_to_json(code: BrCode) -> Value {
 
 #[test]
 fn decoding_matches_vectors() {
-    assert_vectors("br_codes.json", |case| {
-        decode_br_code(&case.input).map(convert_to_json)
-    });
+    assert_vectors("br_codes.json", |case| decode_br_code(&case.input).map(convert_to_json));
 }
 
 #[test]
@@ -141,31 +139,19 @@ fn encoder_limits_key_and_additional_info_to_73_characters() {
     };
 
     assert!(encode_with_length(56).is_ok());
-    assert_eq!(
-        encode_with_length(57),
-        Err(BrCodeEncodeError::AdditionalInfoTooLong)
-    );
+    assert_eq!(encode_with_length(57), Err(BrCodeEncodeError::AdditionalInfoTooLong));
 }
 
 #[test]
 fn encoder_rejects_zero_amount() {
-    let code = NewBrCode {
-        amount: Some(Cents(0)),
-        ..create_new_code()
-    };
+    let code = NewBrCode { amount: Some(Cents(0)), ..create_new_code() };
 
-    assert_eq!(
-        encode_br_code(&code),
-        Err(BrCodeEncodeError::InvalidAmount(Cents(0)))
-    );
+    assert_eq!(encode_br_code(&code), Err(BrCodeEncodeError::InvalidAmount(Cents(0))));
 }
 
 #[test]
 fn encoder_rejects_txid_with_punctuation() {
-    let code = NewBrCode {
-        txid: Some("frete-42"),
-        ..create_new_code()
-    };
+    let code = NewBrCode { txid: Some("frete-42"), ..create_new_code() };
 
     assert_eq!(encode_br_code(&code), Err(BrCodeEncodeError::InvalidTxid));
 }

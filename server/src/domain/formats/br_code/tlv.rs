@@ -71,9 +71,8 @@ fn split_field(text: &str, unit: LengthUnit) -> Option<(u8, &str, &str)> {
 }
 
 fn split_two_digit_number(text: &str) -> Option<(u8, &str)> {
-    let (digits, remainder) = text
-        .split_at_checked(2)
-        .filter(|(digits, _)| has_only_digits(digits))?;
+    let (digits, remainder) =
+        text.split_at_checked(2).filter(|(digits, _)| has_only_digits(digits))?;
     Some((digits.parse().ok()?, remainder))
 }
 

@@ -23,9 +23,7 @@ const MAX_EMAIL_LENGTH: usize = 77;
 static PHONE_PATTERN: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"^\+[1-9][0-9]{2,15}$"));
 static EMAIL_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     let local_part = "[a-z0-9.!#$'*+/=?^_`{|}~-]+";
-    compile_pattern(&format!(
-        r"^{local_part}@{DOMAIN_LABEL}(?:\.{DOMAIN_LABEL})*$"
-    ))
+    compile_pattern(&format!(r"^{local_part}@{DOMAIN_LABEL}(?:\.{DOMAIN_LABEL})*$"))
 });
 static RANDOM_KEY_PATTERN: LazyLock<Regex> =
     LazyLock::new(|| compile_pattern("^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$"));

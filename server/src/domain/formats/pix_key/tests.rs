@@ -25,10 +25,7 @@ fn stated_type_resolves_ambiguous_digits() {
 
 #[test]
 fn key_of_another_type_than_stated_is_rejected() {
-    assert_eq!(
-        PixKey::parse_as("41993546779", PixKeyType::Cpf),
-        Err(PixKeyError::InvalidCpf)
-    );
+    assert_eq!(PixKey::parse_as("41993546779", PixKeyType::Cpf), Err(PixKeyError::InvalidCpf));
 }
 
 #[test]

@@ -1,0 +1,18 @@
+CREATE TYPE notification_category AS ENUM ('fuel', 'cashback', 'pix', 'bills', 'card', 'account');
+CREATE TYPE notification_subject AS ENUM
+    ('account', 'transaction', 'fuel_order', 'fuel_reservation', 'bill', 'card', 'ticket');
+
+CREATE TABLE notifications (
+    id uuid NOT NULL,
+    account_id uuid NOT NULL REFERENCES accounts,
+    category notification_category NOT NULL,
+    subject_type notification_subject NOT NULL,
+    subject_id uuid NOT NULL,
+    title text NOT NULL,
+    body text NOT NULL,
+    created_at timestamptz NOT NULL,
+    -- NULL once the push is sent or dropped.
+    next_push_at timestamptz,
+    PRIMARY KEY (account_id, created_at, id)
+);
+CREATE INDEX notifications_due ON notifications (next_push_at) WHERE next_push_at IS NOT NULL;

@@ -1,0 +1,61 @@
+use std::net::{IpAddr, SocketAddr};
+use std::time::Duration;
+
+use anyhow::Context;
+use axum::Router;
+use axum::serve::ListenerExt;
+use tokio::net::TcpListener;
+use tokio::signal::unix::{SignalKind, signal};
+
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::db::connection::open_pool;
+use crate::events::relay::relay_events;
+use crate::jobs::list_jobs;
+use crate::jobs::workers::run_workers;
+use crate::state::AppState;
+use crate::telemetry::{initialise_logging, spawn_metrics_server};
+
+/// Unfinished work is safe to abandon: it rolls back, or the outbox retries it.
+const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(5);
+
+pub async fn create_state(config: Config, clock: Clock) -> anyhow::Result<AppState> {
+    initialise_logging(config.log_format);
+    let pool = open_pool(&config).await?;
+    AppState::new(config, pool, clock)
+}
+
+/// Serves `router` and runs the background workers until SIGTERM or SIGINT.
+pub async fn serve_api(state: &AppState, router: Router) -> anyhow::Result<()> {
+    let config = &state.config;
+    let mut terminate_signal = signal(SignalKind::terminate())?;
+    if let Some(metrics_port) = config.metrics_port {
+        spawn_metrics_server(bind_listener(config.api_host, metrics_port).await?)?;
+    }
+    let listener = bind_listener(config.api_host, config.api_port).await?;
+    tracing::info!(address = %listener.local_addr()?, "listening");
+    let listener = listener.tap_io(|stream| {
+        stream.set_nodelay(true).ok();
+    });
+
+    let server = axum::serve(listener, router.into_make_service_with_connect_info::<SocketAddr>())
+        .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
+    let server_task = tokio::spawn(server.into_future());
+    let worker_task = tokio::spawn(run_workers(state.clone(), list_jobs()));
+    tokio::spawn(relay_events(state.clone()));
+
+    tokio::select! {
+        _ = terminate_signal.recv() => {}
+        _ = tokio::signal::ctrl_c() => {}
+    }
+    state.shutdown.cancel();
+    let tasks = futures_util::future::join(server_task, worker_task);
+    if tokio::time::timeout(SHUTDOWN_TIMEOUT, tasks).await.is_err() {
+        tracing::warn!("requests or jobs were still running after {SHUTDOWN_TIMEOUT:?}");
+    }
+    Ok(())
+}
+
+async fn bind_listener(host: IpAddr, port: u16) -> anyhow::Result<TcpListener> {
+    TcpListener::bind((host, port)).await.with_context(|| format!("cannot listen on {host}:{port}"))
+}

@@ -1,0 +1,3 @@
+pub mod keyed_hasher;
+pub mod password_hasher;
+pub mod token_signer;

@@ -1,0 +1,4 @@
+use utoipa::OpenApi;
+
+#[derive(OpenApi)]
+pub(super) struct Document;

@@ -1,0 +1,11 @@
+//! Extractors and middleware that the routes share.
+
+pub mod driver_auth;
+pub mod extract;
+pub mod middleware;
+pub mod payment_request;
+pub mod problem;
+pub mod rate_limit;
+pub mod staff_auth;
+pub mod station_auth;
+pub mod webhook_auth;

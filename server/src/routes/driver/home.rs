@@ -1,0 +1,50 @@
+use axum::extract::State;
+use jiff::Timestamp;
+use utoipa_axum::routes;
+
+use crate::db;
+use crate::domain::account::BRANCH;
+use crate::domain::pin_lock::PinLock;
+use crate::error::Result;
+use crate::http::driver_auth::Driver;
+use crate::http::extract::Json;
+use crate::routes::ApiRouter;
+use crate::schemas::home::Account;
+use crate::state::AppState;
+
+pub fn routes() -> ApiRouter {
+    ApiRouter::default().routes(routes!(get_account))
+}
+
+/// Get everything that Home shows
+#[utoipa::path(get, path = "/account", tag = "account", responses((status = OK, body = Account)))]
+async fn get_account(State(state): State<AppState>, driver: Driver) -> Result<Json<Account>> {
+    let current_time = state.clock.now();
+    let mut snapshot = db::connection::begin_snapshot(&state.pool).await?;
+    let summary = db::home::get_account_summary(&mut snapshot, driver.account_id).await?;
+    let recent_transactions =
+        db::transactions::list_recent_transactions(&mut snapshot, driver.account_id).await?;
+
+    let pin_lock = PinLock {
+        lockout_count: summary.lockout_count,
+        locked_until: summary.locked_until.map(Timestamp::from),
+        ..PinLock::default()
+    };
+    Ok(Json(Account {
+        id: driver.account_id,
+        name: summary.name,
+        kyc_status: summary.kyc_status,
+        status: summary.status,
+        branch: BRANCH.to_owned(),
+        number: summary.number.to_string(),
+        balance_cents: summary.balance_cents,
+        held_cents: summary.held_cents,
+        available_cents: summary.balance_cents - summary.held_cents,
+        receivable_cents: summary.receivable_cents,
+        recent_transactions,
+        pin_locked_until: pin_lock.get_lock_end(current_time),
+        is_pin_recovery_required: pin_lock.is_recovery_required(),
+        has_unread_notifications: summary.has_unread_notifications,
+        server_time: current_time,
+    }))
+}

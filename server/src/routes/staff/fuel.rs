@@ -1,0 +1,5 @@
+use crate::routes::ApiRouter;
+
+pub fn routes() -> ApiRouter {
+    ApiRouter::default()
+}

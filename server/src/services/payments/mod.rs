@@ -1,0 +1,3 @@
+pub mod idempotency;
+pub mod outbox;
+pub mod result;

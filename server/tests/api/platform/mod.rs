@@ -1,0 +1,5 @@
+mod events;
+mod http;
+mod ledger;
+mod process;
+mod workers;

@@ -1,0 +1,11 @@
+pub mod accounts;
+pub mod app;
+pub mod bills;
+pub mod cards;
+pub mod client;
+pub mod driver;
+pub mod fuel;
+pub mod gateway;
+pub mod pix;
+pub mod smtp;
+pub mod staff;
