@@ -1,0 +1,5 @@
+import { registerIncomingTransfers } from './incomingTransfers.js';
+
+export default function registerPix(sandbox) {
+  registerIncomingTransfers(sandbox);
+}
