@@ -1,6 +1,8 @@
 //! SQL, in compile-time checked queries.
 
 pub mod accounts;
+pub mod adjustments;
+pub mod audit;
 pub mod bills;
 pub mod cards;
 pub mod connection;

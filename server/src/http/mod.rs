@@ -1,5 +1,6 @@
 //! Extractors and middleware that the routes share.
 
+pub mod csv;
 pub mod driver_auth;
 pub mod extract;
 pub mod middleware;

@@ -39,7 +39,10 @@ pub fn build_openapi() -> OpenApi {
     components.add_security_schemes_from_iter([
         (DRIVER_TOKEN, bearer_scheme.clone()),
         (STATION_KEY, bearer_scheme),
-        (STAFF_COOKIE, SecurityScheme::ApiKey(ApiKey::Cookie(ApiKeyValue::new("trecho_staff")))),
+        (
+            STAFF_COOKIE,
+            SecurityScheme::ApiKey(ApiKey::Cookie(ApiKeyValue::new(staff::auth::COOKIE_NAME))),
+        ),
         (
             WEBHOOK_SIGNATURE,
             SecurityScheme::ApiKey(ApiKey::Header(ApiKeyValue::new("webhook-signature"))),
@@ -58,11 +61,12 @@ pub fn build_openapi() -> OpenApi {
     document
 }
 
-/// Declares the scheme in the document. The handlers' extractors enforce it.
+/// Declares the scheme on each operation that has no requirement of its own, such as the `admin`
+/// role. The handlers' extractors enforce it.
 pub(super) fn document_security(mut router: ApiRouter, scheme_name: &str) -> ApiRouter {
     for operation in list_operations(router.get_openapi_mut()) {
-        operation.security =
-            Some(vec![SecurityRequirement::new(scheme_name, Vec::<String>::new())]);
+        let requirement = SecurityRequirement::new(scheme_name, Vec::<String>::new());
+        operation.security.get_or_insert(vec![requirement]);
     }
     router
 }

@@ -1,6 +1,8 @@
 //! Request and response types.
 
 pub mod accounts;
+pub mod adjustments;
+pub mod audit;
 pub mod bills;
 pub mod cards;
 pub mod fuel;

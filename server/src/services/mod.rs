@@ -1,6 +1,8 @@
 //! Operations that change state.
 
 pub mod accounts;
+pub mod adjustments;
+pub mod audit;
 pub mod bills;
 pub mod cards;
 pub mod fuel;
@@ -13,5 +15,6 @@ pub mod pix;
 pub mod sessions;
 pub mod staff;
 pub mod statement;
+pub mod text_input;
 pub mod tickets;
 pub mod unit_of_work;

@@ -1,0 +1,3 @@
+pub mod members;
+pub mod session;
+pub mod sign_in;
