@@ -1,0 +1,39 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { spacing } from '../theme/layout';
+import NextPageFooter from './NextPageFooter';
+
+/**
+ * A virtualised view of `list`, a `useApiListQuery` result, with pull to refresh. It fills a
+ * ScreenLayout that has `isScrollable={false}`. `placeholder` shows while there is no item.
+ */
+export default function PagedList({ list, header, placeholder, ...flatListProps }) {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={list.items}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+      ListFooterComponent={<NextPageFooter list={list} />}
+      onEndReached={list.nextPageError ? undefined : list.loadNextPage}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      {...usePullToRefresh()}
+      {...flatListProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.gutter },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xxs, paddingBottom: spacing.md },
+  placeholder: { flexGrow: 1 },
+});
