@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -15,10 +16,15 @@ export function getDatabaseName(databaseUrl) {
   return decodeURIComponent(databaseName);
 }
 
-export function replaceDatabaseName(databaseUrl, databaseName) {
+function replaceDatabaseName(databaseUrl, databaseName) {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
+}
+
+/** Returns the address of a new database on the same PostgreSQL server. */
+export function generateTestDatabaseUrl(databaseUrl) {
+  return replaceDatabaseName(databaseUrl, `trecho_test_${randomBytes(6).toString('hex')}`);
 }
 
 /** Returns the directory of the files that belong to the database, such as uploaded photos. */

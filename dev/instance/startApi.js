@@ -1,8 +1,6 @@
-import { randomBytes } from 'node:crypto';
-
 import getPort from 'get-port';
 
-import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './database.js';
+import { createDatabaseIfMissing, dropDatabase, generateTestDatabaseUrl } from './database.js';
 import { buildServer } from './serverBinary.js';
 import { loadSettings } from './settings.js';
 import { startInstance } from './startInstance.js';
@@ -31,8 +29,7 @@ export async function startApi({
   databaseProxyPort,
 } = {}) {
   const settings = { ...loadSettings(), ...ISOLATED_SETTINGS, ...overrides };
-  const databaseName = `trecho_test_${randomBytes(6).toString('hex')}`;
-  settings.DATABASE_URL = replaceDatabaseName(settings.DATABASE_URL, databaseName);
+  settings.DATABASE_URL = generateTestDatabaseUrl(settings.DATABASE_URL);
   const serverDatabaseUrl = new URL(settings.DATABASE_URL);
   if (databaseProxyPort) serverDatabaseUrl.host = `127.0.0.1:${databaseProxyPort}`;
 

@@ -33,11 +33,11 @@ function renderInput({ name, type = 'text', value, options, isOptional }) {
  * `{name, label, type, value, options, isOptional}`, where `type` is `text`, `date`, `select`,
  * `integer`, `cents` (typed in reais) or `millilitres` (typed in litres).
  */
-export function renderForm({ path, submitLabel, fields, body = {} }) {
+export function renderForm({ path, submitLabel, fields, body = {}, isSecondary = false }) {
   return html`
     <form class="fields" data-path="${path}" data-body="${JSON.stringify(body)}">
       ${fields.map((field) => html`<label>${field.label}${renderInput(field)}</label>`)}
-      <button class="primary">${submitLabel}</button>
+      <button class="${!isSecondary && 'primary'}">${submitLabel}</button>
     </form>
   `;
 }

@@ -20,21 +20,25 @@ export function generateEndToEndId(prefix) {
   return `${prefix}${PAYER_ISPB}${time}${randomBytes(6).toString('hex').slice(1)}`;
 }
 
-export function registerIncomingTransfers({ control, sendWebhook }) {
-  control.post('/incoming-pix', async (request, response) => {
-    const transfer = await transferSchema.validate(request.body);
-    const { endToEndId, amountCents, message } = transfer;
-    const decision = await sendWebhook('pix', {
-      endToEndId,
-      amountCents,
-      message,
-      recipientCpf: transfer.cpf.replace(/\D/g, ''),
-      payer: {
-        name: transfer.payerName,
-        document: transfer.payerDocument,
-        institution: transfer.payerInstitution,
-      },
-    });
-    response.json({ ...decision, endToEndId });
+export async function sendIncomingPix({ sendWebhook }, options) {
+  const transfer = await transferSchema.validate(options);
+  const { endToEndId, amountCents, message } = transfer;
+  const decision = await sendWebhook('pix', {
+    endToEndId,
+    amountCents,
+    message,
+    recipientCpf: transfer.cpf.replace(/\D/g, ''),
+    payer: {
+      name: transfer.payerName,
+      document: transfer.payerDocument,
+      institution: transfer.payerInstitution,
+    },
+  });
+  return { ...decision, endToEndId };
+}
+
+export function registerIncomingTransfers(sandbox) {
+  sandbox.control.post('/incoming-pix', async (request, response) => {
+    response.json(await sendIncomingPix(sandbox, request.body));
   });
 }
