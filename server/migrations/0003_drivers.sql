@@ -1,6 +1,9 @@
 CREATE TABLE drivers (
     account_id uuid PRIMARY KEY REFERENCES accounts,
     name text NOT NULL,
+    -- The name without case, accents, spaces or punctuation.
+    search_name text NOT NULL GENERATED ALWAYS AS
+        (lower(regexp_replace(normalize(name, NFD), '[^A-Za-z]', '', 'g'))) STORED,
     cpf text COLLATE "C" NOT NULL,
     birth_date date NOT NULL,
     phone text COLLATE "C" NOT NULL,
@@ -17,6 +20,10 @@ CREATE TABLE drivers (
 CREATE UNIQUE INDEX drivers_by_cpf ON drivers (cpf) WHERE is_cpf_reserved;
 CREATE UNIQUE INDEX drivers_by_phone ON drivers (phone) WHERE is_contact_reserved;
 CREATE UNIQUE INDEX drivers_by_email ON drivers (email) WHERE is_contact_reserved;
+-- Staff searches include closed accounts and rejected applications.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX drivers_by_search_name ON drivers USING gin (search_name gin_trgm_ops);
+CREATE INDEX drivers_by_identifier ON drivers USING gin ((ARRAY[cpf, phone, email]));
 
 -- Separate from accounts: a PIN check locks this row for a whole hash, and must not delay postings.
 CREATE TABLE pins (
@@ -39,6 +46,17 @@ CREATE TABLE sessions (
     end_reason session_end_reason,
     created_at timestamptz NOT NULL,
     last_used_at timestamptz NOT NULL,
+    -- Set once this session has been exchanged for a full one, and serves only a retry.
+    expires_at timestamptz,
     CHECK (access <> 'full' OR account_id IS NOT NULL)
 );
 CREATE INDEX sessions_by_account ON sessions (account_id) WHERE end_reason IS NULL;
+CREATE INDEX sessions_without_account ON sessions (last_used_at) WHERE account_id IS NULL;
+
+-- The contacts that a session has proved with a verification code.
+CREATE TABLE session_contacts (
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+    contact text COLLATE "C" NOT NULL,
+    id bigint GENERATED ALWAYS AS IDENTITY,
+    PRIMARY KEY (session_id, id)
+);

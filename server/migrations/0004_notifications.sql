@@ -16,3 +16,17 @@ CREATE TABLE notifications (
     PRIMARY KEY (account_id, created_at, id)
 );
 CREATE INDEX notifications_due ON notifications (next_push_at) WHERE next_push_at IS NOT NULL;
+
+CREATE TABLE notification_preferences (
+    account_id uuid PRIMARY KEY REFERENCES accounts,
+    muted_categories notification_category[] NOT NULL
+);
+
+CREATE TYPE push_platform AS ENUM ('android', 'ios');
+
+CREATE TABLE push_registrations (
+    device_token text COLLATE "C" PRIMARY KEY,
+    platform push_platform NOT NULL,
+    account_id uuid NOT NULL UNIQUE REFERENCES accounts,
+    session_id uuid NOT NULL UNIQUE REFERENCES sessions
+);

@@ -3,7 +3,8 @@ use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::domain::session::{SessionAccess, SessionEndReason};
+use super::BATCH_SIZE;
+use crate::domain::session::{SessionAccess, SessionEndReason, SessionScope};
 
 #[derive(Debug)]
 pub struct Session {
@@ -12,6 +13,7 @@ pub struct Session {
     pub access: SessionAccess,
     pub end_reason: Option<SessionEndReason>,
     pub last_used_at: Timestamp,
+    pub expires_at: Option<jiff_sqlx::Timestamp>,
 }
 
 pub async fn insert_session(
@@ -38,7 +40,8 @@ pub async fn find_session(
 ) -> sqlx::Result<Option<Session>> {
     sqlx::query_as!(
         Session,
-        "SELECT id, account_id, access, end_reason, last_used_at FROM sessions WHERE id = $1",
+        "SELECT id, account_id, access, end_reason, last_used_at, expires_at
+         FROM sessions WHERE id = $1",
         session_id
     )
     .fetch_optional(connection)
@@ -58,4 +61,136 @@ pub async fn update_last_use(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Gives a session that had no account full access to the account that it opened.
+pub async fn attach_account(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    account_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE sessions SET account_id = $2, access = 'full' WHERE id = $1",
+        session_id,
+        account_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Locks the session and returns its account's id.
+pub async fn lock_session(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT account_id FROM sessions WHERE id = $1 FOR NO KEY UPDATE",
+        session_id
+    )
+    .fetch_one(connection)
+    .await
+}
+
+/// Keeps an earlier expiry.
+pub async fn set_expiry(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    expires_at: Timestamp,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE sessions SET expires_at = LEAST(expires_at, $2) WHERE id = $1",
+        session_id,
+        expires_at.to_sqlx()
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns the ids of the sessions that this call ended.
+pub async fn end_sessions(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+    scope: SessionScope,
+    reason: SessionEndReason,
+) -> sqlx::Result<Vec<Uuid>> {
+    let (included_id, excluded_id) = match scope {
+        SessionScope::All => (None, None),
+        SessionScope::Only(session_id) => (Some(session_id), None),
+        SessionScope::AllExcept(session_id) => (None, Some(session_id)),
+    };
+    sqlx::query_scalar!(
+        "UPDATE sessions SET end_reason = $2
+         WHERE account_id = $1 AND end_reason IS NULL
+           AND id = COALESCE($3, id) AND id IS DISTINCT FROM $4
+         RETURNING id",
+        account_id,
+        reason,
+        included_id,
+        excluded_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Deletes one batch of the sessions that never opened an account, with their contacts.
+pub async fn delete_abandoned_sessions(
+    connection: &mut PgConnection,
+    last_used_before: Timestamp,
+) -> sqlx::Result<u64> {
+    let result = sqlx::query!(
+        "DELETE FROM sessions WHERE id IN (
+             SELECT id FROM sessions WHERE account_id IS NULL AND last_used_at < $1
+             LIMIT $2 FOR UPDATE SKIP LOCKED)",
+        last_used_before.to_sqlx(),
+        BATCH_SIZE,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected())
+}
+
+pub async fn insert_verified_contact(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    contact: &str,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO session_contacts (session_id, contact) VALUES ($1, $2)",
+        session_id,
+        contact
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns the contacts that the session has proved, newest first.
+pub async fn list_verified_contacts(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+) -> sqlx::Result<Vec<String>> {
+    sqlx::query_scalar!(
+        "SELECT contact FROM session_contacts WHERE session_id = $1 ORDER BY id DESC",
+        session_id
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn is_contact_verified(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    contact: &str,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM session_contacts WHERE session_id = $1 AND contact = $2)
+               OR EXISTS (SELECT FROM sessions JOIN drivers USING (account_id)
+                          WHERE id = $1 AND $2 IN (phone, email)) AS "is_verified!""#,
+        session_id,
+        contact,
+    )
+    .fetch_one(connection)
+    .await
 }

@@ -15,3 +15,4 @@ pub mod session;
 pub mod staff;
 pub mod statement;
 pub mod time;
+pub mod verification_code;

@@ -1,5 +1,6 @@
 use serde::Serialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
 #[sqlx(type_name = "session_access", rename_all = "snake_case")]
@@ -19,4 +20,12 @@ pub enum SessionEndReason {
     ReportedStolen,
     EndedByStaff,
     AccountClosed,
+}
+
+/// A selection among the open sessions of one account.
+#[derive(Clone, Copy, Debug)]
+pub enum SessionScope {
+    All,
+    Only(Uuid),
+    AllExcept(Uuid),
 }

@@ -5,11 +5,9 @@ use uuid::Uuid;
 use super::extract::get_bearer_token;
 use crate::db::sessions::Session;
 use crate::domain::session::SessionAccess;
-use crate::error::{AppError, INVALID_TOKEN, Refusal, Result};
-use crate::services::sessions::authenticate_session;
+use crate::error::{AppError, INVALID_TOKEN, Result};
+use crate::services::sessions::{PIN_REQUIRED, authenticate_session};
 use crate::state::AppState;
-
-const PIN_REQUIRED: Refusal = Refusal::new(403, "pin_required", "Digite sua senha para continuar.");
 
 /// Any valid session, including one that has not passed the PIN step.
 impl FromRequestParts<AppState> for Session {

@@ -1,29 +1,27 @@
 //! The per-address limit on routes that need no token.
 
-use std::net::{IpAddr, SocketAddr};
+use std::net::IpAddr;
 use std::sync::Arc;
 use std::time::Duration;
 
 use axum::Router;
-use axum::extract::ConnectInfo;
 use axum::http::Request;
 use axum::response::{IntoResponse, Response};
-use ipnet::{IpNet, Ipv6Net};
+use ipnet::IpNet;
 use tower_governor::governor::GovernorConfigBuilder;
 use tower_governor::key_extractor::KeyExtractor;
 use tower_governor::{GovernorError, GovernorLayer};
 
+use super::client_address::find_client_address;
 use crate::error::{AppError, Problem};
 use crate::state::AppState;
 
 const MINUTE: Duration = Duration::from_secs(60);
-/// One IPv6 subscriber has a whole network of this size.
-const IPV6_PREFIX_LENGTH: u8 = 64;
 
 pub fn limit_by_address(router: Router<AppState>, state: &AppState) -> Router<AppState> {
     let limit = state.config.rate_limit_per_minute.get();
     let config = GovernorConfigBuilder::default()
-        .key_extractor(ClientAddress {
+        .key_extractor(AddressKey {
             trusted_proxies: state.config.trusted_proxies.as_slice().into(),
         })
         .period(MINUTE / limit)
@@ -53,35 +51,15 @@ fn render_error(error: GovernorError) -> Response {
 }
 
 #[derive(Clone)]
-struct ClientAddress {
+struct AddressKey {
     trusted_proxies: Arc<[IpNet]>,
 }
 
-impl KeyExtractor for ClientAddress {
+impl KeyExtractor for AddressKey {
     type Key = IpAddr;
 
-    /// Walks X-Forwarded-For from the right while each hop is a trusted proxy. The client writes
-    /// everything further left.
     fn extract<T>(&self, request: &Request<T>) -> Result<IpAddr, GovernorError> {
-        let peer = request
-            .extensions()
-            .get::<ConnectInfo<SocketAddr>>()
-            .ok_or(GovernorError::UnableToExtractKey)?;
-        let headers = request.headers().get_all("x-forwarded-for").iter();
-        let hops = headers.flat_map(|header| header.to_str().unwrap_or_default().split(','));
-
-        let mut address = peer.ip().to_canonical();
-        for hop in hops.rev().map_while(|hop| hop.trim().parse::<IpAddr>().ok()) {
-            if !self.trusted_proxies.iter().any(|network| network.contains(&address)) {
-                break;
-            }
-            address = hop.to_canonical();
-        }
-        Ok(match address {
-            IpAddr::V4(_) => address,
-            IpAddr::V6(address) => {
-                Ipv6Net::new_assert(address, IPV6_PREFIX_LENGTH).network().into()
-            }
-        })
+        find_client_address(request.extensions(), request.headers(), &self.trusted_proxies)
+            .ok_or(GovernorError::UnableToExtractKey)
     }
 }

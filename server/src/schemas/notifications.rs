@@ -1,3 +1,4 @@
+use jiff_sqlx::Timestamp;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -36,4 +37,48 @@ pub struct NewNotification {
     pub subject_id: Uuid,
     pub title: String,
     pub body: String,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Notification {
+    pub id: Uuid,
+    pub category: NotificationCategory,
+    pub subject_type: NotificationSubject,
+    pub subject_id: Uuid,
+    pub title: String,
+    pub body: String,
+    pub is_read: bool,
+    pub created_at: Timestamp,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct NotificationReadMarker {
+    /// The `createdAt` of the newest notification that the driver has seen.
+    pub read_until: jiff::Timestamp,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct NotificationPreferences {
+    /// Categories that are listed in the app but not pushed. `account` cannot be muted.
+    pub muted_categories: Vec<NotificationCategory>,
+}
+
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "push_platform", rename_all = "snake_case")]
+pub enum PushPlatform {
+    Android,
+    Ios,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PushRegistration {
+    pub platform: PushPlatform,
+    /// The FCM or APNs token.
+    #[schema(min_length = 1, max_length = 1024)]
+    pub device_token: String,
 }

@@ -47,13 +47,7 @@ pub struct Cep(String);
 
 impl Cep {
     pub fn parse(input: &str) -> Result<Self, CepError> {
-        let digits = normalise_identifier(input);
-        if digits.is_empty() {
-            return Err(CepError::EmptyInput);
-        }
-        if digits.len() != 8 || !has_only_digits(&digits) {
-            return Err(CepError::InvalidFormat);
-        }
+        let digits = parse_cep_digits(input)?;
         if find_uf(&digits).is_none() {
             return Err(CepError::UnassignedRange);
         }
@@ -77,6 +71,18 @@ impl Cep {
     pub fn format_masked(&self) -> String {
         format!("{}-***", &self.0[..5])
     }
+}
+
+/// Returns the 8 digits of `input`, whether or not they are in the range of a federative unit.
+pub fn parse_cep_digits(input: &str) -> Result<String, CepError> {
+    let digits = normalise_identifier(input);
+    if digits.is_empty() {
+        return Err(CepError::EmptyInput);
+    }
+    if digits.len() != 8 || !has_only_digits(&digits) {
+        return Err(CepError::InvalidFormat);
+    }
+    Ok(digits)
 }
 
 fn find_uf(cep_digits: &str) -> Option<Uf> {

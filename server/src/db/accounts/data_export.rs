@@ -1,0 +1,51 @@
+//! The sections of a driver's data export, oldest record first.
+
+use serde_json::Value;
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+pub async fn export_transactions(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Vec<Value>> {
+    sqlx::query_scalar!(
+        r#"SELECT jsonb_build_object(
+               'id', id, 'type', transaction_type, 'direction', direction, 'status', status,
+               'amountCents', amount_cents, 'counterpartyName', counterparty_name,
+               'counterpartyInstitution', counterparty_institution, 'description', description,
+               'endToEndId', end_to_end_id, 'createdAt', created_at) AS "record!"
+           FROM transactions WHERE account_id = $1 ORDER BY created_at, id"#,
+        account_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn export_notifications(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Vec<Value>> {
+    sqlx::query_scalar!(
+        r#"SELECT jsonb_build_object('title', title, 'body', body, 'createdAt', created_at)
+                      AS "record!"
+           FROM notifications WHERE account_id = $1 ORDER BY created_at, id"#,
+        account_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn export_identity_reviews(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Vec<Value>> {
+    sqlx::query_scalar!(
+        r#"SELECT jsonb_build_object(
+               'kind', kind, 'status', status, 'rejectionReason', rejection_reason,
+               'createdAt', created_at) AS "record!"
+           FROM identity_reviews WHERE account_id = $1 ORDER BY created_at, id"#,
+        account_id,
+    )
+    .fetch_all(connection)
+    .await
+}

@@ -1,0 +1,7 @@
+pub mod address;
+pub mod field_errors;
+pub mod identity;
+pub mod onboarding;
+pub mod profile;
+pub mod sign_in;
+pub mod terms;

@@ -1,0 +1,27 @@
+use serde_json::{Value, json};
+use uuid::Uuid;
+
+use super::profile::get_profile;
+use crate::db;
+use crate::db::accounts::data_export::{
+    export_identity_reviews, export_notifications, export_transactions,
+};
+use crate::error::Result;
+use crate::schemas::secret::Secret;
+use crate::services::pins::verify_pin;
+use crate::state::AppState;
+
+/// Returns the driver's data, with no secret or hash.
+pub async fn export_driver_data(state: &AppState, account_id: Uuid, pin: &Secret) -> Result<Value> {
+    verify_pin(state, account_id, pin).await?;
+
+    let mut snapshot = db::connection::begin_snapshot(&state.pool).await?;
+    let connection = &mut *snapshot;
+    Ok(json!({
+        "exportedAt": state.clock.now(),
+        "profile": get_profile(connection, &state.config, account_id).await?,
+        "identityReviews": export_identity_reviews(connection, account_id).await?,
+        "transactions": export_transactions(connection, account_id).await?,
+        "notifications": export_notifications(connection, account_id).await?,
+    }))
+}
