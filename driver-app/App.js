@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import AppProviders from './src/AppProviders';
 import { createAppServices } from './src/createAppServices';
 import RootNavigator from './src/navigation/RootNavigator';
+import AppLock from './src/screens/appLock/AppLock';
 import { fontAssets } from './src/theme/fontAssets';
 
 export default function App({ device }) {
@@ -21,7 +22,9 @@ export default function App({ device }) {
   }
   return (
     <AppProviders services={services}>
-      <RootNavigator onReady={device.hideSplash} />
+      <AppLock>
+        <RootNavigator onReady={device.hideSplash} />
+      </AppLock>
     </AppProviders>
   );
 }

@@ -18,7 +18,11 @@ export function createFakeCamera({ photoFiles, scans, state }) {
       reportReady();
     }, []);
     useImperativeHandle(ref, () => ({
-      takePhoto: async () => `${crypto.randomUUID()}/${fileName}`,
+      async takePhoto() {
+        const photoId = `${crypto.randomUUID()}/${fileName}`;
+        state.photoIds.push(photoId);
+        return photoId;
+      },
     }));
     return <Image aria-hidden source={{ uri: photoFiles.getUri(fileName) }} style={style} />;
   }
@@ -36,7 +40,10 @@ export function createFakeCamera({ photoFiles, scans, state }) {
       formData.append(fieldName, await photoFiles.readBlob(fileName), fileName);
     },
     deletePhoto(photoId) {
-      state.deletedPhotoIds.push(photoId);
+      state.photoIds = state.photoIds.filter((storedId) => storedId !== photoId);
+    },
+    deleteAllPhotos() {
+      state.photoIds = [];
     },
   };
 

@@ -22,9 +22,9 @@ function createState(preset) {
     },
 
     // Outputs: what the app asked the phone to do.
-    deletedPhotoIds: [],
     openedMaps: [],
     openedUrls: [],
+    photoIds: [],
     sharedItems: [],
     settingsOpenCount: 0,
     isCaptureBlocked: false,

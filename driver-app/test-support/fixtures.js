@@ -37,6 +37,7 @@ export function buildAccount(overrides) {
     monthCashbackCents: 9_671,
     recentTransactions: [],
     openFuelOrders: [],
+    openFuelReservationId: null,
     pinLockedUntil: null,
     isPinRecoveryRequired: false,
     hasUnreadNotifications: false,

@@ -7,6 +7,7 @@ import RootNavigator from '../src/navigation/RootNavigator';
 import { findTabRoute } from '../src/navigation/routes';
 import { createTestDevice } from './createTestDevice';
 import { buildAccount } from './fixtures';
+import { restartApp } from './renderApp';
 import { createStubServer, NO_RESPONSE } from './stubServer';
 
 const openServers = [];
@@ -43,6 +44,7 @@ async function createTestApp({ account, responses, preset, isOnline = true, isSi
     server,
     services,
     user: userEvent.setup(),
+    restart: () => restartApp(device),
     refreshData: () => act(services.sync.refreshData),
     setOnline: (isConnected) => act(() => device.controls.setConnected(isConnected)),
   };

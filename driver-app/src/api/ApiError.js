@@ -1,6 +1,10 @@
 const NETWORK_ERROR_TITLE = 'Sem conexão. Confira o sinal e tente de novo.';
 const UNEXPECTED_ERROR_TITLE = 'Algo deu errado do nosso lado. Tente de novo em instantes.';
 
+/** The text for an error with no `title`, which means that the phone's storage failed. */
+export const LOCAL_ERROR_TITLE =
+  'Não deu para concluir. Confira se há espaço no celular e tente de novo.';
+
 /**
  * A failed API call. `code` identifies the cause and `title` is the text for the driver. The
  * problem document's other members (`fieldErrors`, `lockedUntil`...) are properties too.
@@ -41,7 +45,7 @@ export class ApiError extends Error {
   }
 
   get isPinError() {
-    return ['incorrect_pin', 'pin_locked', 'pin_recovery_required'].includes(this.code);
+    return ['incorrect_pin', 'pin_locked'].includes(this.code);
   }
 
   /** Whether the server may have executed the request although the call failed. */

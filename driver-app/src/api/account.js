@@ -3,7 +3,7 @@
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<components['schemas']['AccountSummary']>}
+ * @returns {Promise<components['schemas']['Account']>}
  */
 export function getAccount(api) {
   return api.get('/account');

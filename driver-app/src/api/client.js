@@ -3,6 +3,8 @@ import axios from 'axios';
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// Two photos take about 100 s on a 2G link.
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** @typedef {import('axios').AxiosInstance} ApiClient */
 
@@ -52,4 +54,12 @@ export function formatAuthorization(token) {
 /** Returns the request config that sends a payment under its stored `idempotencyKey`. */
 export function withIdempotencyKey(idempotencyKey) {
   return { headers: { 'Idempotency-Key': idempotencyKey } };
+}
+
+/** Returns the request config of a photo upload. `onProgress` receives a fraction from 0 to 1. */
+export function withUploadProgress(onProgress) {
+  return {
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+  };
 }

@@ -40,4 +40,10 @@ export const photos = {
       file.delete();
     }
   },
+
+  deleteAllPhotos() {
+    if (photoDirectory.exists) {
+      photoDirectory.delete();
+    }
+  },
 };

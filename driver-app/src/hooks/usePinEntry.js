@@ -5,10 +5,10 @@ import { useDevice } from './useDevice';
 const PIN_LENGTH = 6;
 
 /** Collects a PIN from a `NumberPad` and calls `submitPin(pin)`. A rejection becomes `error`. */
-export function usePinEntry(submitPin) {
+export function usePinEntry(submitPin, { initialError = null } = {}) {
   const { haptics } = useDevice();
   const [pin, setPin] = useState('');
-  const [error, setError] = useState(null);
+  const [error, setError] = useState(initialError);
   const isSubmitting = pin.length === PIN_LENGTH;
 
   async function appendDigit(digit) {

@@ -8,8 +8,14 @@ export const SIGN_IN_PIN_ROUTES = [
   { name: 'SignInPin' },
 ];
 
-const NEXT_STEP_ROUTES = {
+/** The stack of an unfinished sign-in, by the session's `nextStep`. */
+export const SIGN_IN_STEP_ROUTES = {
   pin: SIGN_IN_PIN_ROUTES,
+  pinRecovery: [...SIGN_IN_PIN_ROUTES, { name: 'PinRecovery' }],
+};
+
+const NEXT_STEP_ROUTES = {
+  ...SIGN_IN_STEP_ROUTES,
   onboarding: [{ name: 'Welcome' }, { name: 'Onboarding' }],
 };
 

@@ -1,48 +1,65 @@
+import { selectIsSignedIn } from '../stores/sessionStore';
+
 const INSTALL_MARKER_KEY = 'isInstalled';
+
+const resetStore = (store) => store.setState(store.getInitialState(), true);
 
 /** Returns the operations that start and end a session, with all the data that belongs to it. */
 export function createSession({ device, stores, accountStores, offlineQueryCache }) {
-  const replaceSession = (fields) =>
-    stores.session.setState({ ...stores.session.getInitialState(), ...fields });
+  function replaceSession(fields) {
+    stores.connection.setState({ failure: null });
+    return stores.session.setState({ ...stores.session.getInitialState(), ...fields });
+  }
 
   /** The iOS keychain outlives an uninstall and AsyncStorage does not. */
   async function deleteSecretsOfEarlierInstall() {
     if (!(await device.storage.getItem(INSTALL_MARKER_KEY))) {
-      await clear();
+      await clearSession();
       await device.storage.setItem(INSTALL_MARKER_KEY, 'true');
     }
   }
 
-  /** Loads the stored session and its data. Runs once, before the first screen. */
-  async function restore() {
-    await deleteSecretsOfEarlierInstall();
-    await stores.session.persist.rehydrate();
-    await Promise.all(accountStores.map((store) => store.persist.rehydrate()));
-    await offlineQueryCache.restore();
-  }
-
-  /** Wipes the token and all account data. Welcome explains `endReason` to the driver. */
-  async function clear({ endReason = null } = {}) {
-    stores.connection.setState({ failure: null });
+  async function clearSession({ endReason = null } = {}) {
+    const wasSignedIn = selectIsSignedIn(stores.session.getState());
     await Promise.all([
       replaceSession({ endReason }),
-      ...accountStores.map((store) => store.setState(store.getInitialState(), true)),
+      ...accountStores.map(resetStore),
       offlineQueryCache.clear(),
     ]);
     device.sharing.deleteFiles();
+    // Before a sign-in the photos belong to the onboarding draft, which outlives a limited token.
+    if (wasSignedIn) {
+      device.photos.deleteAllPhotos();
+    }
   }
 
   return {
-    restore,
-    clear,
+    /** Loads the stored session and its data. Runs once, before the first screen. */
+    async restore() {
+      await deleteSecretsOfEarlierInstall();
+      await stores.session.persist.rehydrate();
+      const dataStores = [...accountStores, stores.onboardingDraft];
+      await Promise.all(dataStores.map((store) => store.persist.rehydrate()));
+      await offlineQueryCache.restore();
+    },
 
-    /** Keeps the limited token of `POST /auth/verify`. The signed-out screens stay open. */
-    setLimitedToken: ({ token, nextStep }) => replaceSession({ token, nextStep }),
+    /** Wipes the token and all account data. Welcome explains `endReason` to the driver. */
+    clear: clearSession,
+
+    /** Keeps the limited token that verifying `contact` gave. The signed-out screens stay open. */
+    setLimitedToken: ({ token, nextStep, contact }) =>
+      replaceSession({
+        token,
+        nextStep,
+        verifiedContacts: nextStep === 'onboarding' ? [contact] : [],
+      }),
 
     /** Keeps a token with full access and opens Home, under `entryRoute` if one is given. */
-    signIn(token, { entryRoute = null } = {}) {
+    async signIn(token, { entryRoute = null } = {}) {
       const ownerId = stores.session.getState().ownerId ?? device.createUuid();
-      return replaceSession({ token, entryRoute, ownerId, isNewSignIn: true });
+      await replaceSession({ token, entryRoute, ownerId });
+      await resetStore(stores.onboardingDraft);
+      device.photos.deleteAllPhotos();
     },
   };
 }

@@ -10,8 +10,21 @@ export function createSync({ api, queryClient, stores }) {
   let lastRequestNumber = 0;
   let lastAppliedRequestNumber = 0;
 
+  /** A code that was stored while the request was in flight is newer than `account`. */
+  function removeEndedFuelCode(account, reservationIdAtRequest) {
+    const storedId = stores.fuelCode.getState().reservation?.id;
+    if (
+      storedId &&
+      storedId === reservationIdAtRequest &&
+      storedId !== account.openFuelReservationId
+    ) {
+      stores.fuelCode.setState({ reservation: null });
+    }
+  }
+
   async function refreshAccount() {
     const { ownerId } = stores.session.getState();
+    const reservationId = stores.fuelCode.getState().reservation?.id;
     if (!ownerId) {
       return;
     }
@@ -26,6 +39,7 @@ export function createSync({ api, queryClient, stores }) {
       if (isCurrent()) {
         lastAppliedRequestNumber = requestNumber;
         stores.account.getState().setAccount(account);
+        removeEndedFuelCode(account, reservationId);
         stores.connection.setState({ failure: null });
       }
     } catch (error) {

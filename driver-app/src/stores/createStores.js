@@ -2,10 +2,11 @@ import { createAccountStorage } from '../offline/accountStorage';
 import { createAccountStore } from './accountStore';
 import { createConnectionStore } from './connectionStore';
 import { createPersistedStore } from './createPersistedStore';
+import { createOnboardingDraftStore } from './onboardingDraftStore';
 import { createPaymentStore } from './paymentStore';
 import { createSessionStore } from './sessionStore';
 
-/** Returns every store. `accountStores` are the ones that are restored at launch and wiped. */
+/** Returns every store. `accountStores` are the ones that sign-out wipes. */
 export function createStores(device) {
   const session = createSessionStore(device.secureStorage);
   const getOwnerId = () => session.getState().ownerId;
@@ -28,7 +29,12 @@ export function createStores(device) {
   };
 
   return {
-    stores: { session, connection: createConnectionStore(), ...accountStores },
+    stores: {
+      session,
+      connection: createConnectionStore(),
+      onboardingDraft: createOnboardingDraftStore(device.storage),
+      ...accountStores,
+    },
     accountStores: Object.values(accountStores),
     accountStorage,
   };

@@ -6,12 +6,12 @@ export function createSessionStore(secureStorage) {
   return createPersistedStore(
     () => ({
       token: null,
-      // `pin` or `onboarding` while `token` is the limited one that a verification code gives.
+      // `pin`, `pinRecovery` or `onboarding` while `token` is the limited one that a code gives.
       nextStep: null,
+      // The contacts proved for onboarding. The server's proofs end with the session.
+      verifiedContacts: [],
       // Set by a completed sign-in. Every stored value carries it.
       ownerId: null,
-      // Whether the sign-in happened since launch, as opposed to being restored from storage.
-      isNewSignIn: false,
       // The route that opens above Home after the sign-in.
       entryRoute: null,
       // Why the server ended the last session.
@@ -21,7 +21,7 @@ export function createSessionStore(secureStorage) {
       name: 'session',
       version: 1,
       storage: createJSONStorage(() => secureStorage),
-      partialize: ({ token, nextStep, ownerId }) => ({ token, nextStep, ownerId }),
+      partialize: ({ entryRoute, endReason, ...storedFields }) => storedFields,
     },
   );
 }

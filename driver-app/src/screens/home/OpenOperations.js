@@ -40,11 +40,14 @@ function describeFuelOrder({ id, status, station, pumpNumber }) {
   };
 }
 
-function describeReservation({ id, maxCents, expiresAt }, formatAmount) {
+/** `reservation` is null if the server has one whose response never reached this phone. */
+function describeReservation(reservation, formatAmount) {
   return {
-    id,
+    id: 'fuelCode',
     title: 'Código para abastecer',
-    subtitle: `${formatAmount(maxCents)} reservados até ${formatTime(expiresAt)}`,
+    subtitle: reservation
+      ? `${formatAmount(reservation.maxCents)} reservados até ${formatTime(reservation.expiresAt)}`
+      : 'Abra com internet para guardar no celular',
     icon: QrCode,
     tone: 'accent',
     route: { name: 'FuelCode' },
@@ -60,7 +63,9 @@ export default function OpenOperations({ account }) {
   const formatAmount = useAmountFormatter();
   const serverTime = useServerTime();
 
-  const hasFuelCode = reservation && Date.parse(reservation.expiresAt) > serverTime;
+  const hasFuelCode = reservation
+    ? Date.parse(reservation.expiresAt) > serverTime
+    : Boolean(account.openFuelReservationId);
   const operations = [
     ...attempts.map((attempt) => describeAttempt(attempt, formatAmount)),
     ...(account.openFuelOrders ?? []).map(describeFuelOrder),

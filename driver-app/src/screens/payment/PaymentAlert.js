@@ -1,7 +1,5 @@
+import { LOCAL_ERROR_TITLE } from '../../api/ApiError';
 import AlertBanner from '../../components/AlertBanner';
-
-// An error with no `title` did not come from the API: the phone could not write to its storage.
-const LOCAL_ERROR_TITLE = 'Não deu para concluir. Confira se há espaço no celular e tente de novo.';
 
 /** Says why a `usePayment` or `usePinAction` is disabled, or why it was refused. */
 export default function PaymentAlert({ payment: { error, restriction } }) {

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { LOCAL_ERROR_TITLE } from '../../api/ApiError';
 import AlertBanner from '../../components/AlertBanner';
 import AppText from '../../components/AppText';
 import {
@@ -9,16 +10,16 @@ import {
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 
-function describeError({ code, title, isPinError, remainingAttempts, lockedUntil }) {
+function describeError({ code, title, remainingAttempts, lockedUntil, isRecoveryRequired }) {
   if (code === 'incorrect_pin') {
     const remainder =
       remainingAttempts === 1 ? 'Resta 1 tentativa' : `Restam ${remainingAttempts} tentativas`;
     return { title: 'Senha incorreta.', message: `${remainder} antes do bloqueio de 30 minutos.` };
   }
-  if (isPinError) {
-    return lockedUntil ? buildPinLockRestriction(lockedUntil) : PIN_RECOVERY_RESTRICTION;
+  if (code === 'pin_locked') {
+    return isRecoveryRequired ? PIN_RECOVERY_RESTRICTION : buildPinLockRestriction(lockedUntil);
   }
-  return { message: title };
+  return { message: title ?? LOCAL_ERROR_TITLE };
 }
 
 /** Shows the progress or the error of a `usePinEntry`. */

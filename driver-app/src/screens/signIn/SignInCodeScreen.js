@@ -5,30 +5,32 @@ import PageHeading from '../../components/PageHeading';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useServices } from '../../hooks/useServices';
 import { SIGN_IN_PIN_ROUTES } from '../../navigation/initialRoutes';
+import { getContactKind } from './contact';
 import VerificationCodeForm from './VerificationCodeForm';
 
-function buildNextRoutes({ nextStep, contact, purpose }) {
+function buildNextRoutes({ nextStep, purpose }) {
   const isStolenPhone = purpose === 'stolenPhone';
   if (nextStep === 'pin') {
     return isStolenPhone ? [...SIGN_IN_PIN_ROUTES, { name: 'StolenPhone' }] : SIGN_IN_PIN_ROUTES;
   }
   const nextRoute = isStolenPhone
     ? { name: 'SignInContact', params: { purpose } }
-    : { name: 'Onboarding', params: { contact } };
+    : { name: 'Onboarding' };
   return [{ name: 'Welcome' }, nextRoute];
 }
 
 export default function SignInCodeScreen({ navigation, route }) {
-  const { api, session } = useServices();
+  const { api, session, stores } = useServices();
   const { contact, purpose } = route.params;
 
   async function verifyCode(verificationCode) {
     const { token, nextStep } = await verifySignInCode(api, { contact, verificationCode });
-    await session.setLimitedToken({ token, nextStep });
+    await session.setLimitedToken({ token, nextStep, contact });
     if (nextStep === 'onboarding') {
+      stores.onboardingDraft.setState({ [getContactKind(contact)]: contact, pendingContact: null });
       Toast.show({ type: 'info', text1: 'Ainda não existe conta com este contato.' });
     }
-    navigation.reset({ routes: buildNextRoutes({ nextStep, contact, purpose }) });
+    navigation.reset({ routes: buildNextRoutes({ nextStep, purpose }) });
   }
 
   return (

@@ -9,15 +9,16 @@ import PageHeading from '../../components/PageHeading';
 import ScreenLayout from '../../components/ScreenLayout';
 import Spacer from '../../components/Spacer';
 import { useServices } from '../../hooks/useServices';
-import { contactSchema } from './contact';
+import { contactSchema, formatContact } from './contact';
 import ContactField from './ContactField';
+import { ignoreResendRefusal } from './resendDelay';
 
 const validationSchema = object({ contact: contactSchema });
 
 const HEADINGS = {
   signIn: {
     title: 'Entre na sua conta',
-    description: 'Enviamos um código para o celular ou o e-mail do seu cadastro.',
+    description: 'Vamos enviar um código para o celular ou o e-mail do seu cadastro.',
   },
   stolenPhone: {
     title: 'Proteja sua conta',
@@ -29,9 +30,10 @@ export default function SignInContactScreen({ navigation, route }) {
   const { api } = useServices();
   const purpose = route.params?.purpose ?? 'signIn';
 
-  async function requestCode({ contact }, { setFieldError }) {
+  async function requestCode(values, { setFieldError }) {
+    const contact = formatContact(values.contact);
     try {
-      await requestSignInCode(api, { contact });
+      await requestSignInCode(api, { contact }).catch(ignoreResendRefusal);
       navigation.navigate('SignInCode', { contact, purpose });
     } catch (error) {
       if (error.isNetworkError || error.isServerError) {

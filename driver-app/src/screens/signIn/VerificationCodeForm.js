@@ -12,14 +12,14 @@ import { useDevice } from '../../hooks/useDevice';
 import { useServerTime } from '../../hooks/useServerTime';
 import { colors } from '../../theme/colors';
 import { formatContact } from './contact';
+import { RESEND_DELAY_SECONDS } from './resendDelay';
 
 const CODE_LENGTH = 6;
-const RESEND_DELAY_MS = 30_000;
 
 function ResendButton({ resendCode, onSettled }) {
   const serverTime = useServerTime(1000);
   const [sentAt, setSentAt] = useState(serverTime);
-  const remainingSeconds = Math.ceil((sentAt + RESEND_DELAY_MS - serverTime) / 1000);
+  const remainingSeconds = Math.ceil(RESEND_DELAY_SECONDS - (serverTime - sentAt) / 1000);
   const resend = useMutation({
     mutationFn: () => resendCode(),
     onSuccess() {

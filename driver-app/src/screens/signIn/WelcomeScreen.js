@@ -18,7 +18,7 @@ import RoadScene from '../../components/RoadScene';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useServices } from '../../hooks/useServices';
-import { SIGN_IN_PIN_ROUTES } from '../../navigation/initialRoutes';
+import { SIGN_IN_STEP_ROUTES } from '../../navigation/initialRoutes';
 import { spacing } from '../../theme/layout';
 import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import SessionEndNotice from './SessionEndNotice';
@@ -59,8 +59,9 @@ export default function WelcomeScreen({ navigation }) {
 
   function openSignIn() {
     // A PIN recovery belongs to the session that asked for it, so that session is resumed.
-    if (nextStep === 'pin') {
-      navigation.reset({ routes: SIGN_IN_PIN_ROUTES });
+    const routes = SIGN_IN_STEP_ROUTES[nextStep];
+    if (routes) {
+      navigation.reset({ routes });
     } else {
       navigation.navigate('SignInContact');
     }

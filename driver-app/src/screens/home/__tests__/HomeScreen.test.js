@@ -139,3 +139,26 @@ test('omits a fuel code that has expired', async () => {
 
   expect(screen.queryByText('Código para abastecer')).not.toBeOnTheScreen();
 });
+
+test('links to a fuel code that this phone has not stored yet', async () => {
+  await renderScreen('Home', { account: { openFuelReservationId: 'reservation-1' } });
+
+  expect(screen.getByRole('button', { name: /Código para abastecer/ })).toBeOnTheScreen();
+});
+
+test('shows an open fuel order after a restart without signal', async () => {
+  const order = {
+    id: 'order-1',
+    status: 'authorised',
+    station: { name: 'Posto Serra Azul' },
+    pumpNumber: 4,
+  };
+  const { restart } = await renderScreen('Home', {
+    account: { openFuelOrders: [order] },
+    isOnline: false,
+  });
+
+  await restart();
+
+  expect(await screen.findByText('Posto Serra Azul · bomba 4')).toBeOnTheScreen();
+});
