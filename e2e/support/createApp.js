@@ -62,6 +62,13 @@ export async function createApp({ page, previewUrl, apiUrl, fontScale }) {
       await callControl('scanCode', text);
     },
 
+    /** Lets `seconds` pass on the phone alone, with the app in the background. */
+    async advancePhoneClock(seconds) {
+      await callControl('setForeground', false);
+      await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + seconds * 1000);
+      await callControl('setForeground', true);
+    },
+
     /** Switches airplane mode. The setting outlasts `restart`. */
     async setOnline(isConnected) {
       preset.isConnected = isConnected;

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from it. */
 import { once } from 'node:events';
 
 import { expect, test as baseTest } from '@playwright/test';
@@ -30,11 +31,9 @@ export const test = baseTest.extend({
   // For tests that move the clock or set a sandbox switch.
   hasOwnServer: [false, { option: true }],
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   sharedApi: [({}, provide) => provideNewApi(provide), WORKER_FIXTURE_OPTIONS],
 
   previewUrl: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       await buildIfStale(PREVIEW_BUILD);
       const files = express.static(getOutputDirectory(PREVIEW_BUILD));
@@ -46,7 +45,6 @@ export const test = baseTest.extend({
     WORKER_FIXTURE_OPTIONS,
   ],
 
-  // eslint-disable-next-line no-empty-pattern
   consoleBuild: [
     ({}, provide) => buildIfStale(CONSOLE_BUILD).then(provide),
     WORKER_FIXTURE_OPTIONS,
