@@ -16,6 +16,8 @@ CREATE TABLE notifications (
     PRIMARY KEY (account_id, created_at, id)
 );
 CREATE INDEX notifications_due ON notifications (next_push_at) WHERE next_push_at IS NOT NULL;
+CREATE INDEX notifications_of_account_category ON notifications (account_id, created_at, id)
+    WHERE category = 'account';
 
 CREATE TABLE notification_preferences (
     account_id uuid PRIMARY KEY REFERENCES accounts,

@@ -194,3 +194,16 @@ pub async fn is_contact_verified(
     .fetch_one(connection)
     .await
 }
+
+pub async fn find_last_full_session_use(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Option<jiff_sqlx::Timestamp>> {
+    sqlx::query_scalar!(
+        "SELECT max(last_used_at) FROM sessions
+         WHERE account_id = $1 AND end_reason IS NULL AND access = 'full'",
+        account_id,
+    )
+    .fetch_one(connection)
+    .await
+}

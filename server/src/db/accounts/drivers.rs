@@ -15,6 +15,7 @@ use crate::schemas::accounts::address::Address;
 use crate::schemas::accounts::onboarding::PersonalData;
 
 pub struct DriverRecord {
+    pub account_id: Uuid,
     pub name: PersonName,
     pub cpf: Cpf,
     pub birth_date: Date,
@@ -34,20 +35,29 @@ pub struct NewDriver {
     pub terms_version: String,
 }
 
+/// Returns the drivers in descending id order.
+pub async fn list_drivers(
+    connection: &mut PgConnection,
+    account_ids: &[Uuid],
+) -> sqlx::Result<Vec<DriverRecord>> {
+    sqlx::query_as!(
+        DriverRecord,
+        r#"SELECT account_id, name AS "name: _", cpf AS "cpf: _", birth_date, phone AS "phone: _",
+                  email AS "email: _", address AS "address: _", terms_version, status, kyc_status,
+                  created_at
+           FROM drivers JOIN accounts ON accounts.id = account_id
+           WHERE account_id = ANY($1) ORDER BY account_id DESC"#,
+        account_ids,
+    )
+    .fetch_all(connection)
+    .await
+}
+
 pub async fn find_driver(
     connection: &mut PgConnection,
     account_id: Uuid,
 ) -> sqlx::Result<Option<DriverRecord>> {
-    sqlx::query_as!(
-        DriverRecord,
-        r#"SELECT name AS "name: _", cpf AS "cpf: _", birth_date, phone AS "phone: _",
-                  email AS "email: _", address AS "address: _", terms_version, status, kyc_status,
-                  created_at
-           FROM drivers JOIN accounts ON accounts.id = account_id WHERE account_id = $1"#,
-        account_id,
-    )
-    .fetch_optional(connection)
-    .await
+    Ok(list_drivers(connection, &[account_id]).await?.pop())
 }
 
 pub async fn get_driver(

@@ -3,5 +3,8 @@ pub mod drivers;
 pub mod identity_reviews;
 pub mod postal_codes;
 pub mod push;
+pub mod review_queue;
+pub mod search;
 pub mod status;
+pub mod timeline;
 pub mod verification_codes;

@@ -3,3 +3,4 @@
 pub mod birth_date;
 pub mod photo;
 pub mod pin_policy;
+pub mod postal_codes;

@@ -4,4 +4,5 @@ pub mod identity;
 pub mod onboarding;
 pub mod profile;
 pub mod sign_in;
+pub mod staff;
 pub mod terms;

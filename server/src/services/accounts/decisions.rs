@@ -36,7 +36,7 @@ pub(super) async fn approve_review(
     }
 }
 
-pub async fn reject_review(
+pub(super) async fn reject_review(
     work: &mut UnitOfWork,
     account: &mut LockedAccount,
     review: &Review,

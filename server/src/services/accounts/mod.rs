@@ -3,7 +3,7 @@
 pub mod closure;
 pub mod contacts;
 pub mod data_export;
-pub mod decisions;
+mod decisions;
 mod duplicates;
 pub mod identity_checks;
 pub mod onboarding;
@@ -14,5 +14,8 @@ pub mod profile;
 pub mod push;
 pub mod resubmission;
 pub mod sign_in;
+pub mod staff_actions;
+pub mod staff_reviews;
+pub mod staff_views;
 pub mod stolen_phone;
 pub mod verification_codes;

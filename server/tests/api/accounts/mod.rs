@@ -1,8 +1,13 @@
+mod addresses;
 mod closure;
+mod identity_queue;
 mod notifications;
 mod onboarding;
 mod photos;
+mod pin_recovery;
 mod profile;
 mod push;
+mod resubmission;
 mod sign_in;
+mod staff_drivers;
 mod verification_codes;

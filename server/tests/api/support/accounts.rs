@@ -11,6 +11,7 @@ use serde_json::{Value, json};
 use super::app::TestApp;
 use super::client::{ApiClient, ApiResponse, send_request};
 use super::driver::PIN;
+use super::staff::TestStaff;
 
 pub const APPLICANT_PHONE: &str = "+5565999425847";
 pub const APPLICANT_EMAIL: &str = "jonas@example.com";
@@ -161,6 +162,32 @@ impl TestApp {
         let list_entries =
             |path: PathBuf| path.read_dir().unwrap().map(|entry| entry.unwrap().path());
         list_entries(self.state.config.photo_directory.clone()).flat_map(list_entries).collect()
+    }
+}
+
+impl TestStaff {
+    pub async fn list_pending_reviews(&self) -> Vec<Value> {
+        self.get("/staff/identity-reviews").await.assert_success()["items"]
+            .as_array()
+            .unwrap()
+            .clone()
+    }
+
+    pub async fn get_oldest_review_path(&self) -> String {
+        format!(
+            "/staff/identity-reviews/{}",
+            self.list_pending_reviews().await[0]["id"].as_str().unwrap()
+        )
+    }
+
+    pub async fn approve_oldest_review(&self) {
+        let path = self.get_oldest_review_path().await;
+        self.post(&format!("{path}/approve"), json!({})).await.assert_success();
+    }
+
+    pub async fn reject_oldest_review(&self, reason: &str) {
+        let path = self.get_oldest_review_path().await;
+        self.post(&format!("{path}/reject"), json!({ "reason": reason })).await.assert_success();
     }
 }
 
