@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useRecentReceiptsSync } from '../offline/recentReceipts';
 import { findTabRoute } from './routes';
 import TabBar from './TabBar';
 import { TABS } from './tabs';
@@ -9,6 +10,8 @@ const Tab = createBottomTabNavigator();
 const tabRoutes = Object.keys(TABS).map(findTabRoute).filter(Boolean);
 
 export default function TabNavigator() {
+  useRecentReceiptsSync();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {tabRoutes.map(({ name, component }) => (

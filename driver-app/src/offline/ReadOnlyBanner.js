@@ -10,20 +10,21 @@ import { formatRelativeDateTime } from '../utils/dates';
 const ICONS = { offline: WifiOff, server_error: CloudAlert };
 
 /** Shows only in read-only mode. With `updatedAt` it gives the age of the data on screen. */
-export default function ReadOnlyBanner({ updatedAt, style }) {
+export default function ReadOnlyBanner({ updatedAt, message, style }) {
   const cause = useReadOnlyCause();
   const serverTime = useServerTime();
 
   if (!cause) {
     return null;
   }
-  const { title, message } = READ_ONLY_RESTRICTIONS[cause];
+  const restriction = READ_ONLY_RESTRICTIONS[cause];
+  const ageMessage = updatedAt && `Atualizado ${formatRelativeDateTime(updatedAt, serverTime)}.`;
   return (
     <AlertBanner
       tone="warning"
       icon={ICONS[cause]}
-      title={title}
-      message={updatedAt ? `Atualizado ${formatRelativeDateTime(updatedAt, serverTime)}.` : message}
+      title={restriction.title}
+      message={message ?? ageMessage ?? restriction.message}
       style={style}
     />
   );

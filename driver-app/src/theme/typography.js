@@ -25,6 +25,7 @@ export const textVariants = {
   detail: { fontFamily: regular, fontSize: 14, lineHeight: 19 },
   detailStrong: { fontFamily: semiBold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: semiBold, fontSize: 13, lineHeight: 17 },
+  finePrint: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   label: {
     fontFamily: bold,
     fontSize: 12,

@@ -9,6 +9,7 @@ use uuid::Uuid;
 use crate::domain::account::{AccountStatus, KycStatus};
 use crate::domain::cents::Cents;
 use crate::domain::ledger::{HoldStatus, SystemAccount};
+use crate::domain::statement::search::build_search_text;
 use crate::schemas::transaction::Transaction;
 
 /// An account whose row the current transaction has locked with `FOR NO KEY UPDATE`.
@@ -73,8 +74,8 @@ pub async fn post_entry(
              INSERT INTO transactions (
                  id, account_id, transaction_type, direction, status, amount_cents,
                  counterparty_name, counterparty_institution, counterparty_doc_masked,
-                 description, end_to_end_id, original_transaction_id, created_at)
-             SELECT $5, $1, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, last_posted_at
+                 description, end_to_end_id, original_transaction_id, search_text, created_at)
+             SELECT $5, $1, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $18, last_posted_at
              FROM account
              ON CONFLICT (id) DO UPDATE SET status = EXCLUDED.status
          )
@@ -100,6 +101,7 @@ pub async fn post_entry(
         transaction.original_transaction_id,
         system_account.kind,
         system_account.station_id,
+        build_search_text(transaction.transaction_type, &transaction.counterparty.name),
     )
     .fetch_one(connection)
     .await?;

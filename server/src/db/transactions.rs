@@ -18,7 +18,6 @@ macro_rules! select_transactions {
         )
     };
 }
-#[allow(unused_imports)]
 pub(super) use select_transactions;
 
 pub async fn find_transaction(

@@ -2,6 +2,7 @@
 
 mod console;
 mod driver;
+mod html;
 pub mod openapi;
 mod public;
 mod staff;

@@ -2,13 +2,7 @@ import ListItem from '../../components/ListItem';
 import Tag from '../../components/Tag';
 import { formatTime } from '../../utils/dates';
 import { formatSignedCents, HIDDEN_AMOUNT } from '../../utils/money';
-import { describeTransactionType } from './transactionTypes';
-
-const STATUS_TAGS = {
-  pending: { label: 'Processando', tone: 'warning' },
-  failed: { label: 'Não realizado', tone: 'danger' },
-  reversed: { label: 'Estornado', tone: 'neutral' },
-};
+import { describeTransactionType, STATUS_TAGS } from './transactionTypes';
 
 function getTexts({ type, counterparty, description }, typeLabel) {
   if (['atm', 'cashback', 'adjustment'].includes(type) || !counterparty.name) {

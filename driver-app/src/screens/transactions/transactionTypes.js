@@ -21,6 +21,13 @@ const TRANSACTION_TYPES = {
   refund: { label: 'Devolução', icon: Undo2, tone: 'neutral' },
 };
 
+/** The `Tag` props of each status except `completed`. */
+export const STATUS_TAGS = {
+  pending: { label: 'Processando', tone: 'warning' },
+  failed: { label: 'Não realizado', tone: 'danger' },
+  reversed: { label: 'Estornado', tone: 'neutral' },
+};
+
 // An installed app can be older than the server.
 const UNKNOWN_TYPE = { label: 'Movimentação', icon: ReceiptText, tone: 'neutral' };
 

@@ -1,1 +1,6 @@
-
+mod export;
+mod fixtures;
+mod listing;
+mod public_page;
+mod receipts;
+mod search;

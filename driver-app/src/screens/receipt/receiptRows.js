@@ -1,0 +1,55 @@
+import { maskCnpj } from '../../utils/masks';
+import { formatCents } from '../../utils/money';
+import { formatLitres } from '../../utils/units';
+import { FUEL_TYPE_LABELS } from '../fuel/fuelTypes';
+import { describeTransactionType } from '../transactions/transactionTypes';
+
+function buildPartyRow(label, { name, docMasked, institution }) {
+  const detail = [docMasked, institution].filter(Boolean).join(' · ');
+  return name && { label, value: name, detail };
+}
+
+function buildFuelRows({ payer, payee, fuel }) {
+  return [
+    { label: 'Pago por', value: payer.name },
+    {
+      label: 'Posto',
+      value: payee.name,
+      detail: `${maskCnpj(fuel.stationCnpj)} · bomba ${fuel.pumpNumber}`,
+    },
+    { label: 'Combustível', value: FUEL_TYPE_LABELS[fuel.fuelType] },
+    { label: 'Litros', value: formatLitres(fuel.litresMilli) },
+    { label: 'Preço por litro', value: formatCents(fuel.pricePerLitreCents) },
+  ];
+}
+
+function buildCashbackRows({ payee, counterparty, fuel }) {
+  return [
+    { label: 'Cashback para', value: payee.name },
+    { label: 'Posto', value: counterparty.name },
+    { label: 'Litros', value: formatLitres(fuel.litresMilli) },
+    { label: 'Cashback por litro', value: formatCents(fuel.cashbackCentsPerLitre) },
+  ];
+}
+
+function buildTransferRows({ type, payer, payee, description, endToEndId, refundedCents }) {
+  return [
+    { label: 'Tipo', value: describeTransactionType(type).label },
+    buildPartyRow('Para', payee),
+    buildPartyRow('Pago por', payer),
+    description && { label: endToEndId ? 'Mensagem' : 'Descrição', value: description },
+    refundedCents > 0 && { label: 'Devolvido', value: formatCents(refundedCents) },
+  ];
+}
+
+function buildDetailRows(receipt) {
+  if (receipt.fuel) {
+    return receipt.type === 'cashback' ? buildCashbackRows(receipt) : buildFuelRows(receipt);
+  }
+  return buildTransferRows(receipt);
+}
+
+/** Returns the `KeyValueList` items of a receipt. */
+export function buildReceiptRows(receipt) {
+  return [...buildDetailRows(receipt), { label: 'Tarifa', value: formatCents(receipt.feeCents) }];
+}

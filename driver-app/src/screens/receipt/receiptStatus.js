@@ -1,0 +1,13 @@
+import Check from 'lucide-react-native/icons/check';
+
+import { STATUS_TAGS } from '../transactions/transactionTypes';
+
+/** Only a payment that reached its payee has a QR code and can be shared as proof. */
+export function isSettled({ status }) {
+  return status === 'completed' || status === 'reversed';
+}
+
+export function getStatusTag({ status, direction }) {
+  const completedLabel = direction === 'in' ? 'Recebido' : 'Pago';
+  return STATUS_TAGS[status] ?? { label: completedLabel, tone: 'success', icon: Check };
+}

@@ -1,0 +1,3 @@
+pub mod page;
+pub mod postings;
+pub mod receipts;
