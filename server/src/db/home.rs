@@ -1,8 +1,11 @@
+use jiff::Timestamp;
+use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::domain::account::{AccountStatus, KycStatus};
 use crate::domain::cents::Cents;
+use crate::domain::fuel::period::Period;
 
 pub struct AccountSummary {
     pub name: String,
@@ -15,11 +18,14 @@ pub struct AccountSummary {
     pub lockout_count: i32,
     pub locked_until: Option<jiff_sqlx::Timestamp>,
     pub has_unread_notifications: bool,
+    pub month_cashback_cents: Cents,
+    pub open_fuel_reservation_id: Option<Uuid>,
 }
 
 pub async fn get_account_summary(
     connection: &mut PgConnection,
     account_id: Uuid,
+    current_time: Timestamp,
 ) -> sqlx::Result<AccountSummary> {
     sqlx::query_as!(
         AccountSummary,
@@ -27,12 +33,18 @@ pub async fn get_account_summary(
                   lockout_count, locked_until,
                   EXISTS (SELECT FROM notifications
                           WHERE account_id = $1 AND created_at > notifications_read_until)
-                      AS "has_unread_notifications!"
+                      AS "has_unread_notifications!",
+                  (SELECT COALESCE(sum(cashback_cents), 0)::bigint FROM fuel_orders
+                   WHERE account_id = $1 AND settled_at >= $2 AND cashback_status <> 'cancelled')
+                      AS "month_cashback_cents!",
+                  (SELECT id FROM fuel_reservations WHERE account_id = $1 AND status = 'open')
+                      AS open_fuel_reservation_id
            FROM accounts
            JOIN drivers ON drivers.account_id = accounts.id
            JOIN pins ON pins.account_id = accounts.id
            WHERE accounts.id = $1"#,
         account_id,
+        Period::from_month_of(current_time).start_time.to_sqlx(),
     )
     .fetch_one(connection)
     .await

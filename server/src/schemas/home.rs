@@ -3,6 +3,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::fuel::orders::FuelOrder;
 use super::transaction::Transaction;
 use crate::domain::account::{AccountStatus, KycStatus};
 use crate::domain::cents::Cents;
@@ -22,7 +23,12 @@ pub struct Account {
     pub available_cents: Cents,
     /// What the driver owes after a debit above the balance. Later credits repay it first.
     pub receivable_cents: Cents,
+    /// Pending and credited cashback on this calendar month's fill-ups.
+    pub month_cashback_cents: Cents,
     pub recent_transactions: Vec<Transaction>,
+    /// Authorised and dispensing orders, newest first.
+    pub open_fuel_orders: Vec<FuelOrder>,
+    pub open_fuel_reservation_id: Option<Uuid>,
     pub pin_locked_until: Option<Timestamp>,
     pub is_pin_recovery_required: bool,
     pub has_unread_notifications: bool,

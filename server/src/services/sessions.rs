@@ -2,6 +2,7 @@ use jiff::{SignedDuration, Timestamp};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::fuel::reservations::cancel_session_reservation;
 use super::ledger::{self, LockedAccount};
 use super::unit_of_work::UnitOfWork;
 use crate::db;
@@ -60,6 +61,7 @@ pub async fn end_sessions(
     let session_ids = db::sessions::end_sessions(work, account.id, scope, reason).await?;
     db::accounts::push::delete_registrations(work, &session_ids).await?;
     db::accounts::identity_reviews::cancel_recoveries(work, &session_ids).await?;
+    cancel_session_reservation(work, account, &session_ids).await?;
     work.queue_event(account.id, EventKind::SessionsChanged);
     Ok(())
 }

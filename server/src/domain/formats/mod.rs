@@ -13,6 +13,7 @@ pub mod cpf;
 pub mod email;
 pub mod end_to_end_id;
 pub mod error;
+pub mod fuel_codes;
 pub mod person_name;
 pub mod phone;
 pub mod pix_key;

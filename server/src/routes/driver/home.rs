@@ -4,6 +4,7 @@ use utoipa_axum::routes;
 
 use crate::db;
 use crate::domain::account::BRANCH;
+use crate::domain::cents::Cents;
 use crate::domain::pin_lock::PinLock;
 use crate::error::Result;
 use crate::http::driver_auth::Driver;
@@ -21,9 +22,17 @@ pub fn routes() -> ApiRouter {
 async fn get_account(State(state): State<AppState>, driver: Driver) -> Result<Json<Account>> {
     let current_time = state.clock.now();
     let mut snapshot = db::connection::begin_snapshot(&state.pool).await?;
-    let summary = db::home::get_account_summary(&mut snapshot, driver.account_id).await?;
+    let summary =
+        db::home::get_account_summary(&mut snapshot, driver.account_id, current_time).await?;
     let recent_transactions =
         db::transactions::list_recent_transactions(&mut snapshot, driver.account_id).await?;
+    // Every open order has a hold, so most requests skip this query.
+    let open_fuel_orders = if summary.held_cents > Cents::ZERO {
+        db::fuel::orders::list_open_account_orders(&mut snapshot, driver.account_id, current_time)
+            .await?
+    } else {
+        Vec::new()
+    };
 
     let pin_lock = PinLock {
         lockout_count: summary.lockout_count,
@@ -41,7 +50,10 @@ async fn get_account(State(state): State<AppState>, driver: Driver) -> Result<Js
         held_cents: summary.held_cents,
         available_cents: summary.balance_cents - summary.held_cents,
         receivable_cents: summary.receivable_cents,
+        month_cashback_cents: summary.month_cashback_cents,
         recent_transactions,
+        open_fuel_orders,
+        open_fuel_reservation_id: summary.open_fuel_reservation_id,
         pin_locked_until: pin_lock.get_lock_end(current_time),
         is_pin_recovery_required: pin_lock.is_recovery_required(),
         has_unread_notifications: summary.has_unread_notifications,

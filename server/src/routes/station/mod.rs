@@ -1,5 +1,8 @@
+mod orders;
+mod profile;
+
 use crate::routes::ApiRouter;
 
 pub fn routes() -> ApiRouter {
-    ApiRouter::default()
+    ApiRouter::default().merge(orders::routes()).merge(profile::routes())
 }

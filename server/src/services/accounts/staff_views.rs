@@ -48,7 +48,7 @@ pub async fn get_driver_detail(
     current_time: Timestamp,
 ) -> Result<StaffDriverDetail> {
     let driver = drivers::find_driver(connection, account_id).await?.or_not_found("driver")?;
-    let account = db::home::get_account_summary(connection, account_id).await?;
+    let account = db::home::get_account_summary(connection, account_id, current_time).await?;
     let pin_lock = PinLock {
         lockout_count: account.lockout_count,
         locked_until: account.locked_until.map(Timestamp::from),

@@ -1,1 +1,15 @@
-
+mod atms;
+mod authorisation;
+mod cashback;
+mod economy;
+mod idempotency;
+mod lifecycle;
+mod payouts;
+mod redemption;
+mod reservations;
+mod reversal;
+mod search;
+mod settlement;
+mod staff_orders;
+mod staff_stations;
+mod station_api;

@@ -1,0 +1,18 @@
+mod atms;
+mod orders;
+mod payouts;
+pub mod reports;
+mod station_settings;
+mod stations;
+
+use crate::routes::ApiRouter;
+
+pub fn routes() -> ApiRouter {
+    ApiRouter::default()
+        .merge(atms::routes())
+        .merge(orders::routes())
+        .merge(payouts::routes())
+        .merge(reports::routes())
+        .merge(station_settings::routes())
+        .merge(stations::routes())
+}

@@ -1,0 +1,7 @@
+pub mod cashback;
+pub mod economy;
+pub mod locations;
+pub mod orders;
+pub mod payouts;
+pub mod reservations;
+pub mod stations;
