@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useRecentReceiptsSync } from '../offline/recentReceipts';
+import { usePushNotifications } from '../screens/notifications/usePushNotifications';
 import { findTabRoute } from './routes';
 import TabBar from './TabBar';
 import { TABS } from './tabs';
@@ -11,6 +12,7 @@ const tabRoutes = Object.keys(TABS).map(findTabRoute).filter(Boolean);
 
 export default function TabNavigator() {
   useRecentReceiptsSync();
+  usePushNotifications();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

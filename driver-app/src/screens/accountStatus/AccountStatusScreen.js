@@ -5,15 +5,14 @@ import Lock from 'lucide-react-native/icons/lock';
 
 import AlertBanner from '../../components/AlertBanner';
 import Button from '../../components/Button';
-import PermissionPrompt from '../../components/PermissionPrompt';
 import QueryFallback from '../../components/QueryFallback';
 import ScreenLayout from '../../components/ScreenLayout';
 import StatusHero from '../../components/StatusHero';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAccount } from '../../hooks/useAccount';
-import { usePermission } from '../../hooks/usePermission';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
+import NotificationPrompt from '../notifications/NotificationPrompt';
 import ReviewTimeline from './ReviewTimeline';
 import SupportContacts from './SupportContacts';
 import { useApplicationStatus } from './useApplicationStatus';
@@ -44,22 +43,6 @@ const HEROES = {
   },
 };
 
-function NotificationPrompt() {
-  const { status, request } = usePermission('notifications');
-  if (!status || status === 'granted') {
-    return null;
-  }
-  return (
-    <PermissionPrompt
-      isCompact
-      permission="notifications"
-      status={status}
-      reason="Assim você fica sabendo da resposta na hora."
-      onRequest={request}
-    />
-  );
-}
-
 function StatusDetails({ status, application }) {
   useAnnouncement(HEROES[status].title);
   const needsSupport = status === 'rejected' || status === 'blocked';
@@ -85,7 +68,9 @@ function StatusDetails({ status, application }) {
           isApproved={status === 'approved'}
         />
       )}
-      {status === 'pending_review' && <NotificationPrompt />}
+      {status === 'pending_review' && (
+        <NotificationPrompt reason="Assim você fica sabendo da resposta na hora." />
+      )}
     </>
   );
 }

@@ -17,6 +17,7 @@ import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { formatCents } from '../../utils/money';
+import NotificationPrompt from '../notifications/NotificationPrompt';
 import OrderCountdown from './OrderCountdown';
 import PumpSummary from './PumpSummary';
 import { useStoreFuelOrder } from './useFuelOrder';
@@ -97,6 +98,10 @@ export default function OpenFuelOrder({ order, updatedAt, onDeadline }) {
       <AppText variant="detail" align="center" style={styles.note}>
         {note}
       </AppText>
+      <NotificationPrompt
+        isHiddenAfterRefusal
+        reason="Guarde o celular: a gente avisa o total e o cashback."
+      />
     </ScreenLayout>
   );
 }

@@ -1,0 +1,17 @@
+const SUBJECT_ROUTES = {
+  account: { name: 'AccountStatus' },
+  bill: { name: 'ScheduledBills' },
+  card: { name: 'Card' },
+  fuel_order: { name: 'FuelOrder', idParam: 'orderId' },
+  fuel_reservation: { name: 'FuelCode', idParam: 'reservationId' },
+  pin_recovery: { name: 'PinRecovery' },
+  security: { name: 'Support' },
+  ticket: { name: 'Ticket', idParam: 'ticketId' },
+  transaction: { name: 'Receipt', idParam: 'transactionId' },
+};
+
+/** Opens what a notification is about. A subject from a newer server opens the list. */
+export function openSubject(navigation, { subjectType, subjectId }) {
+  const { name, idParam } = SUBJECT_ROUTES[subjectType] ?? { name: 'Notifications' };
+  navigation.navigate(name, idParam && { [idParam]: subjectId });
+}

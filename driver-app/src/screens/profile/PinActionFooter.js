@@ -1,0 +1,14 @@
+import Button from '../../components/Button';
+import PaymentAlert from '../payment/PaymentAlert';
+import PinSheet from '../payment/PinSheet';
+
+/** The pinned button of a `usePinAction`, with its refusal and its PIN sheet. */
+export default function PinActionFooter({ action, ...buttonProps }) {
+  return (
+    <>
+      <PaymentAlert payment={action} />
+      <Button isDisabled={action.isDisabled} onPress={action.start} {...buttonProps} />
+      <PinSheet {...action.pinSheetProps} />
+    </>
+  );
+}

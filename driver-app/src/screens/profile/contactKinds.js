@@ -1,0 +1,9 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+
+import { emailSchema, phoneSchema } from '../signIn/contact';
+
+export const CONTACT_KINDS = {
+  phone: { noun: 'celular', icon: Smartphone, schema: phoneSchema },
+  email: { noun: 'e-mail', icon: Mail, schema: emailSchema },
+};
