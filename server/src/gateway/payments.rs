@@ -26,7 +26,7 @@ pub struct PaymentOrder {
 #[derive(Serialize, Deserialize, ToSchema)]
 #[serde(tag = "kind", rename_all = "snake_case")]
 pub enum PaymentInstruction {
-    Pix(PixInstruction),
+    Pix(Box<PixInstruction>),
     PixRefund(PixRefundInstruction),
     Bill(BillInstruction),
 }

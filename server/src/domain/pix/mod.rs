@@ -1,1 +1,5 @@
+pub mod bank_account;
+pub mod limits;
+pub mod lookup_bucket;
+pub mod refund;
 pub mod tax_id;

@@ -29,3 +29,8 @@ pub fn mask_document(document: &str) -> String {
         None => String::new(),
     }
 }
+
+/// An invalid `document` counts as an individual's, to whom the stricter limits apply.
+pub fn is_individual(document: &str) -> bool {
+    Cnpj::parse(document).is_err()
+}

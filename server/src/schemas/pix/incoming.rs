@@ -23,6 +23,17 @@ pub struct PixPayer {
     pub institution: String,
 }
 
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct IncomingPixRefund {
+    /// The refund's own identifier.
+    #[schema(min_length = 1, max_length = 64)]
+    pub end_to_end_id: String,
+    pub original_end_to_end_id: String,
+    pub amount_cents: Cents,
+    pub message: Option<String>,
+}
+
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema)]
 pub struct PixDecision {
     /// When false, the money stays with the sender's bank.
@@ -33,6 +44,10 @@ pub struct PixDecision {
 
 impl PixDecision {
     pub const ACCEPTED: Self = Self { accepted: true, reason: None };
+
+    pub fn from_refusal(reason: PixRefusalReason) -> Self {
+        Self { accepted: false, reason: Some(reason) }
+    }
 }
 
 #[derive(Clone, Copy, Serialize, Deserialize, ToSchema)]

@@ -2,6 +2,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::page::StatementDay;
+use crate::domain::cents::Cents;
 use crate::schemas::transaction::{Counterparty, Transaction};
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -14,6 +15,12 @@ pub struct Receipt {
     /// The cause of a `failed` status, in Portuguese.
     #[serde(skip_serializing_if = "Option::is_none")]
     pub failure_reason: Option<String>,
+    /// For a PIX, the total of its pending and completed refunds.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub refunded_cents: Option<Cents>,
+    /// For a PIX, how much of it the driver can still refund.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub refundable_cents: Option<Cents>,
     /// Printed on the receipt and on its public page.
     pub verification_code: String,
     /// The public page that shows the current status.

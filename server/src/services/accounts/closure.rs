@@ -9,6 +9,7 @@ use crate::schemas::accounts::profile::{ClosureBlocker, ClosureBlockerKind, Clos
 use crate::schemas::secret::Secret;
 use crate::services::ledger::LockedAccount;
 use crate::services::pins::verify_pin;
+use crate::services::pix::keys::remove_all_keys;
 use crate::services::sessions::{end_sessions, lock_session_account};
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
@@ -42,6 +43,7 @@ pub async fn close_account(
     }
     db::accounts::status::update_status(&mut work, &mut account, AccountStatus::Closed).await?;
     db::accounts::identity_reviews::cancel_pending_reviews(&mut work, account_id).await?;
+    remove_all_keys(&mut work, &account).await?;
     end_sessions(&mut work, &mut account, SessionScope::All, SessionEndReason::AccountClosed)
         .await?;
     Ok(work.commit().await?)

@@ -9,6 +9,7 @@ use crate::db::accounts::data_export::{
 use crate::error::Result;
 use crate::schemas::secret::Secret;
 use crate::services::pins::verify_pin;
+use crate::services::pix;
 use crate::state::AppState;
 
 /// Returns the driver's data, with no secret or hash.
@@ -22,6 +23,8 @@ pub async fn export_driver_data(state: &AppState, account_id: Uuid, pin: &Secret
         "profile": get_profile(connection, &state.config, account_id).await?,
         "identityReviews": export_identity_reviews(connection, account_id).await?,
         "transactions": export_transactions(connection, account_id).await?,
+        "pixKeys": pix::keys::list_keys(connection, account_id).await?,
+        "pixLimits": pix::limits::get_limits(connection, account_id, state.clock.now()).await?,
         "notifications": export_notifications(connection, account_id).await?,
     }))
 }

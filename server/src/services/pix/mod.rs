@@ -1,1 +1,11 @@
+mod bank_accounts;
+mod codes;
+mod directory;
 pub mod incoming;
+pub mod key_registration;
+pub mod keys;
+pub mod limits;
+pub mod lookups;
+mod posting;
+pub mod refunds;
+pub mod transfers;

@@ -2,12 +2,14 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::receipt_token::ReceiptToken;
+use crate::db::pix::refunds::sum_refunds;
 use crate::db::statement::receipts;
 use crate::domain::account::INSTITUTION_NAME;
-use crate::domain::ledger::Direction;
+use crate::domain::ledger::{Direction, TransactionType};
 use crate::error::Result;
 use crate::schemas::statement::receipt::Receipt;
 use crate::schemas::transaction::{Counterparty, Transaction};
+use crate::services::pix::refunds::calculate_refundable_amount;
 use crate::state::AppState;
 
 pub async fn load_receipt(
@@ -28,6 +30,7 @@ pub async fn load_receipts(
 ) -> Result<Vec<Receipt>> {
     let ids: Vec<Uuid> = transactions.iter().map(|transaction| transaction.id).collect();
     let holder = receipts::get_account_holder(connection, account_id).await?;
+    let refund_totals = sum_refunds(connection, &ids).await?;
     let mut failure_reasons = receipts::list_failure_reasons(connection, &ids).await?;
 
     let driver = Counterparty {
@@ -42,9 +45,19 @@ pub async fn load_receipts(
             Direction::In => (transaction.counterparty.clone(), driver.clone()),
             Direction::Out => (driver.clone(), transaction.counterparty.clone()),
         };
+        let is_pix = matches!(
+            transaction.transaction_type,
+            TransactionType::PixIn | TransactionType::PixOut
+        );
+        let refunded_cents =
+            is_pix.then(|| refund_totals.get(&transaction.id).copied().unwrap_or_default());
         Receipt {
             payer,
             payee,
+            refunded_cents,
+            refundable_cents: refunded_cents.map(|refunded| {
+                calculate_refundable_amount(&transaction, refunded, state.clock.now())
+            }),
             failure_reason: failure_reasons.remove(&transaction.id),
             verification_code: token.to_verification_code(),
             verification_url: format!("{public_url}/r/{}", token.to_path_segment()),

@@ -1,1 +1,14 @@
+mod bank_accounts;
+mod codes;
 mod incoming;
+mod incoming_refunds;
+mod internal_transfers;
+mod key_registration;
+mod key_removal;
+mod limits;
+mod lookup_rate_limit;
+mod lookups;
+mod outbox;
+mod recipients;
+mod refunds;
+mod transfers;

@@ -10,6 +10,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 pub use self::error::PixKeyError;
+use super::br_code::contains_br_code;
 use super::cnpj::Cnpj;
 use super::cpf::Cpf;
 use super::email::DOMAIN_LABEL;
@@ -55,6 +56,10 @@ impl PixKey {
 
     /// Parses a typed or pasted key of the stated `key_type`.
     pub fn parse_as(input: &str, key_type: PixKeyType) -> Result<Self, PixKeyError> {
+        // A code that is cut off after its e-mail key is itself a well-formed address.
+        if contains_br_code(input) {
+            return Err(PixKeyError::UnexpectedBrCode);
+        }
         let text = sanitise_labelled_text(input);
         if text.is_empty() {
             return Err(PixKeyError::EmptyInput);

@@ -29,6 +29,13 @@ fn key_of_another_type_than_stated_is_rejected() {
 }
 
 #[test]
+fn truncated_br_code_is_not_an_email_key() {
+    let input = "00020126390014br.gov.bcb.pix0117marta@example.com";
+
+    assert_eq!(PixKey::parse_as(input, PixKeyType::Email), Err(PixKeyError::UnexpectedBrCode));
+}
+
+#[test]
 fn ambiguous_digits_in_canonical_form_are_a_cpf() {
     let key = PixKey::parse_canonical("62992112100").unwrap();
 

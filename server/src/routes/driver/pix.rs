@@ -1,5 +1,0 @@
-use crate::routes::ApiRouter;
-
-pub fn routes() -> ApiRouter {
-    ApiRouter::default()
-}
