@@ -4,36 +4,36 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { sizes, spacing } from '../theme/layout';
 import AppText from './AppText';
-import FieldError from './FieldError';
 
-export default function CheckboxRow({ label, value, onChange, error }) {
+/** The whole row is the checkbox, which gives it a full-width touch target and one label. */
+export default function CheckboxRow({ label, value, onChange }) {
   return (
-    <View>
-      <View style={styles.row}>
+    <Pressable
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View aria-hidden inert style={styles.indicator}>
         <Checkbox
-          aria-label={label}
           value={value}
-          onValueChange={onChange}
           color={value ? colors.accentPressed : colors.inputBorder}
-          hitSlop={spacing.md}
           style={styles.checkbox}
         />
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onChange(!value)}
-          style={styles.label}
-        >
-          <AppText>{label}</AppText>
-        </Pressable>
       </View>
-      <FieldError message={error} />
-    </View>
+      <AppText>{label}</AppText>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  pressed: { opacity: 0.6 },
+  indicator: { pointerEvents: 'none' },
   checkbox: { width: 26, height: 26, borderRadius: 7 },
-  label: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

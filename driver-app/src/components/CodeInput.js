@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   cell: {
     flex: 1,
-    maxWidth: 46,
+    maxWidth: 52,
     height: 54,
     alignItems: 'center',
     justifyContent: 'center',
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   invalidCell: { borderColor: colors.danger },
   dot: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: colors.text },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: colors.transparent },
+  input: { opacity: 0.02, color: colors.transparent, outlineStyle: 'solid', outlineWidth: 0 },
 });

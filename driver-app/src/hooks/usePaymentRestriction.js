@@ -9,6 +9,8 @@ import { useServerTime } from './useServerTime';
  * @typedef {{ cause: string, title: string, message: string }} Restriction
  */
 
+const MINUTE_MS = 60_000;
+
 export const READ_ONLY_RESTRICTIONS = {
   offline: {
     cause: 'offline',
@@ -47,10 +49,12 @@ export const PIN_RECOVERY_RESTRICTION = {
 };
 
 export function buildPinLockRestriction(lockedUntil) {
+  // Rounded up, so that the lock has ended at the minute shown.
+  const retryAt = Math.ceil(Date.parse(lockedUntil) / MINUTE_MS) * MINUTE_MS;
   return {
     cause: 'pin_locked',
     title: 'Senha bloqueada por 30 minutos.',
-    message: `Foram 5 tentativas erradas. Tente de novo às ${formatTime(lockedUntil)}.`,
+    message: `Foram 5 tentativas erradas. Tente de novo às ${formatTime(retryAt)} (Brasília).`,
   };
 }
 

@@ -56,8 +56,7 @@ export function createSession({ device, stores, accountStores, offlineQueryCache
 
     /** Keeps a token with full access and opens Home, under `entryRoute` if one is given. */
     async signIn(token, { entryRoute = null } = {}) {
-      const ownerId = stores.session.getState().ownerId ?? device.createUuid();
-      await replaceSession({ token, entryRoute, ownerId });
+      await replaceSession({ token, entryRoute, ownerId: device.createUuid() });
       await resetStore(stores.onboardingDraft);
       device.photos.deleteAllPhotos();
     },

@@ -47,6 +47,15 @@ test('stays writable after a gateway outage refuses one feature', async () => {
   expect(services.stores.connection.getState().failure).toBeNull();
 });
 
+test('reopens the event stream on the return to the foreground', async () => {
+  const { device, server } = await renderScreen('Home');
+  await act(() => device.controls.setForeground(false));
+
+  await act(() => device.controls.setForeground(true));
+
+  await waitFor(() => expect(server.getRequests('GET /events')).toHaveLength(2));
+});
+
 test('ignores a balance that arrives after a newer one', async () => {
   const app = await renderScreen('Home');
   const sendOlderResponse = await startSlowRefresh(app);

@@ -27,7 +27,7 @@ const HEROES = {
     icon: Check,
     tone: 'success',
     title: 'Conta aprovada',
-    description: 'Receba um Pix para colocar dinheiro, e boa viagem.',
+    description: 'Está tudo pronto. Receba um Pix para colocar dinheiro, e boa viagem.',
   },
   rejected: {
     icon: CircleAlert,

@@ -26,7 +26,7 @@ function Stage({ state, ...itemProps }) {
   return <ListItem leading={marker} {...itemProps} />;
 }
 
-/** The three stages of a staff review. `review` and `result` each have a `title` and a `subtitle`. */
+/** The three stages of a review. `review` and `result` each have a `title` and a `subtitle`. */
 export default function ReviewTimeline({
   submissionTitle,
   submittedAt,

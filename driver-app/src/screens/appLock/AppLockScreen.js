@@ -14,20 +14,20 @@ import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 /** Renders outside the navigator, so it cannot use `ScreenLayout`. */
 export default function AppLockScreen({ onUnlockPress }) {
   const { height } = useWindowDimensions();
-  const { isLargeText } = useLayoutMetrics();
+  const { isShort, isLargeText } = useLayoutMetrics();
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <StatusBar style="light" />
       <ScrollView bounces={false}>
-        <RoadScene height={height * (isLargeText ? 0.4 : 0.58)}>
+        <RoadScene height={height * (isShort || isLargeText ? 0.45 : 0.66)}>
           <Logo hasWordmark />
         </RoadScene>
         <View style={styles.section}>
           <PageHeading
             title="Confirme que é você"
-            description="Use a digital, o rosto ou o bloqueio de tela do celular."
+            description="Use a digital, o rosto ou o código que você usa para desbloquear o celular."
           />
         </View>
       </ScrollView>

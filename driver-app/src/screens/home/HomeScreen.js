@@ -26,7 +26,10 @@ function AccountOverview({ account }) {
       <QuickActions isDisabled={areActionsDisabled} />
       <OpenOperations account={account} />
       <MonthCashback account={account} />
-      <RecentTransactions transactions={account.recentTransactions} />
+      <RecentTransactions
+        transactions={account.recentTransactions}
+        isPixAvailable={!areActionsDisabled}
+      />
     </>
   );
 }

@@ -14,7 +14,7 @@ function formatTimeOrDay(instant, serverTime) {
   return isToday ? formatTime(instant) : formatRelativeDay(instant, serverTime);
 }
 
-export default function RecentTransactions({ transactions }) {
+export default function RecentTransactions({ transactions, isPixAvailable }) {
   const navigation = useNavigation();
   const serverTime = useServerTime();
   const [isBalanceHidden] = usePreference('isBalanceHidden');
@@ -32,7 +32,12 @@ export default function RecentTransactions({ transactions }) {
           <ListItem
             icon={ReceiptText}
             title="Nenhuma movimentação ainda"
-            subtitle="Receba um Pix para colocar dinheiro na conta."
+            subtitle={
+              isPixAvailable
+                ? 'Receba um Pix para colocar dinheiro na conta.'
+                : 'Entradas e saídas aparecem aqui.'
+            }
+            onPress={isPixAvailable ? () => navigation.navigate('PixHome') : undefined}
           />
         )}
         {transactions.map((transaction) => (

@@ -17,7 +17,7 @@ export default function AddressStep({ header, draft, fieldErrors, onChange, onDo
       form={form}
       header={header}
       title="Onde você mora?"
-      description="Comece pelo CEP, que a gente adianta o resto."
+      description="Comece pelo CEP para digitar menos."
     >
       <AddressFields />
     </FormStepLayout>

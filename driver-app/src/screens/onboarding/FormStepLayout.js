@@ -2,6 +2,7 @@ import { FormikProvider } from 'formik';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 
 import Button from '../../components/Button';
+import FieldError from '../../components/FieldError';
 import PageHeading from '../../components/PageHeading';
 import ScreenLayout from '../../components/ScreenLayout';
 
@@ -13,17 +14,21 @@ export default function FormStepLayout({
   submitLabel = 'Continuar',
   children,
 }) {
-  const hasVisibleError = Object.keys(form.values).some(
-    (name) => form.touched[name] && form.errors[name],
-  );
+  const fieldNames = Object.keys(form.values);
+  const hasError = fieldNames.some((name) => form.touched[name] && form.errors[name]);
+  // In a form of several fields, the error can be scrolled out of view.
+  const needsErrorHint = hasError && form.submitCount > 0 && fieldNames.length > 1;
   const footer = (
-    <Button
-      label={submitLabel}
-      trailingIcon={ArrowRight}
-      isDisabled={hasVisibleError}
-      isLoading={form.isSubmitting}
-      onPress={form.submitForm}
-    />
+    <>
+      {needsErrorHint && <FieldError message="Confira os campos marcados." />}
+      <Button
+        label={submitLabel}
+        trailingIcon={ArrowRight}
+        isDisabled={hasError}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
   );
 
   return (

@@ -42,10 +42,10 @@ export default function ResubmissionForm({ profile }) {
   const navigation = useNavigation();
   const { haptics, photos } = useDevice();
   const rejectionReason = useApplicationStatus().data?.rejectionReason;
-  const [changes, setChanges] = useState(null);
+  const [draft, setDraft] = useState(() => toDraft(profile));
   const [openStep, setOpenStep] = useState(null);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
-  const draft = { ...toDraft(profile), ...changes };
+  const hasChanges = JSON.stringify(draft) !== JSON.stringify(toDraft(profile));
   const closeForm = () => navigation.popTo('AccountStatus');
 
   const upload = usePhotoUpload({
@@ -64,7 +64,7 @@ export default function ResubmissionForm({ profile }) {
     setOpenStep(null);
   }
 
-  useStepBack(openStep !== null || changes !== null, () =>
+  useStepBack(openStep !== null || hasChanges, () =>
     openStep ? closeStep() : setIsConfirmingExit(true),
   );
 
@@ -75,7 +75,7 @@ export default function ResubmissionForm({ profile }) {
         isResubmission
         draft={draft}
         fieldErrors={openStep.fieldErrors}
-        onChange={(newChanges) => setChanges({ ...changes, ...newChanges })}
+        onChange={(changes) => setDraft({ ...draft, ...changes })}
         onDone={closeStep}
       />
     );

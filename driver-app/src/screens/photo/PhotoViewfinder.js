@@ -65,7 +65,7 @@ export default function PhotoViewfinder({ kind, onCapture, onClose }) {
         <PermissionPrompt
           permission="camera"
           status={status}
-          reason="Com a foto, conferimos que ninguém está se passando por você."
+          reason="Precisamos da foto para confirmar quem você é."
           onRequest={request}
         />
       )}

@@ -43,14 +43,14 @@ function PendingRecovery({ recovery, onClose }) {
   );
 }
 
-function ApprovedRecovery() {
-  const { api, device, session } = useServices();
+function ApprovedRecovery({ onCompleted }) {
+  const { api, device } = useServices();
 
   async function saveNewPin(newPin) {
     const { token } = await completePinRecovery(api, { newPin });
     device.haptics.playSuccess();
     Toast.show({ type: 'success', text1: 'Senha nova criada.' });
-    await session.signIn(token);
+    await onCompleted(token);
   }
 
   return (
@@ -61,7 +61,7 @@ function ApprovedRecovery() {
 }
 
 export default function PinRecoveryScreen({ navigation }) {
-  const { queryClient, stores } = useServices();
+  const { queryClient, session, stores, sync } = useServices();
   const isSignedIn = useStore(stores.session, selectIsSignedIn);
   const isForeground = useStore(stores.connection, (state) => state.isForeground);
   const { data: recovery, ...query } = useApiQuery({
@@ -69,6 +69,8 @@ export default function PinRecoveryScreen({ navigation }) {
     request: getPinRecovery,
     // A recovery belongs to one session, and the next visit may come from another.
     gcTime: 0,
+    // A completed recovery reads as `none`, which would close the form if its response were lost.
+    enabled: ({ state }) => state.data?.status !== 'approved',
     // A limited token has no event stream.
     refetchInterval: ({ state }) =>
       !isSignedIn && isForeground && state.data?.status === 'pending' && POLL_INTERVAL_MS,
@@ -81,6 +83,11 @@ export default function PinRecoveryScreen({ navigation }) {
     }
   }
 
+  function returnToPreviousScreen() {
+    navigation.goBack();
+    sync.refreshAccount();
+  }
+
   switch (recovery?.status) {
     case 'none':
     case 'rejected':
@@ -88,7 +95,9 @@ export default function PinRecoveryScreen({ navigation }) {
     case 'pending':
       return <PendingRecovery recovery={recovery} onClose={navigation.goBack} />;
     case 'approved':
-      return <ApprovedRecovery />;
+      return (
+        <ApprovedRecovery onCompleted={isSignedIn ? returnToPreviousScreen : session.signIn} />
+      );
     default:
       return (
         <ScreenLayout>

@@ -38,7 +38,28 @@ function GreetingScene({ onBackPress }) {
   );
 }
 
+function HelpLinks({ navigation }) {
+  return (
+    <View style={styles.links}>
+      <Button
+        variant="text"
+        style={styles.link}
+        label="Esqueci minha senha"
+        onPress={() => navigation.navigate('PinRecovery')}
+      />
+      <Button
+        variant="text"
+        style={styles.link}
+        label="Perdi o celular"
+        onPress={() => navigation.navigate('StolenPhone')}
+      />
+    </View>
+  );
+}
+
 export default function SignInPinScreen({ navigation }) {
+  const { isShort, isLargeText } = useLayoutMetrics();
+  const isPadFirst = isShort || isLargeText;
   const { api, session } = useServices();
   const pinEntry = usePinEntry(async (pin) => {
     const { token } = await submitSignInPin(api, { pin });
@@ -49,20 +70,10 @@ export default function SignInPinScreen({ navigation }) {
     <ScreenLayout hero={<GreetingScene onBackPress={navigation.goBack} />}>
       <CodeInput {...pinEntry.codeInputProps} />
       <PinFeedback pinEntry={pinEntry} />
-      <View style={styles.links}>
-        <Button
-          variant="text"
-          label="Esqueci minha senha"
-          onPress={() => navigation.navigate('PinRecovery')}
-        />
-        <Button
-          variant="text"
-          label="Perdi o celular"
-          onPress={() => navigation.navigate('StolenPhone')}
-        />
-      </View>
+      {!isPadFirst && <HelpLinks navigation={navigation} />}
       <Spacer />
       <NumberPad {...pinEntry.numberPadProps} />
+      {isPadFirst && <HelpLinks navigation={navigation} />}
     </ScreenLayout>
   );
 }
@@ -76,4 +87,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     marginHorizontal: -spacing.lg,
   },
+  link: { maxWidth: '100%' },
 });

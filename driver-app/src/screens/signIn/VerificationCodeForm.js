@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import AppText from '../../components/AppText';
@@ -11,6 +11,7 @@ import FieldError from '../../components/FieldError';
 import { useDevice } from '../../hooks/useDevice';
 import { useServerTime } from '../../hooks/useServerTime';
 import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
 import { formatContact } from './contact';
 import { RESEND_DELAY_SECONDS } from './resendDelay';
 
@@ -70,7 +71,7 @@ export default function VerificationCodeForm({ contact, verifyCode, resendCode }
 
   return (
     <>
-      <AppText color="textSecondary">
+      <AppText color="textSecondary" style={styles.description}>
         Enviamos 6 números para <BoldText color="text">{formatContact(contact)}</BoldText>. O código
         vale por 10 minutos.
       </AppText>
@@ -92,3 +93,8 @@ export default function VerificationCodeForm({ contact, verifyCode, resendCode }
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Continues the `PageHeading` above it.
+  description: { marginTop: -10, marginBottom: spacing.sm },
+});

@@ -24,11 +24,18 @@ import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import SessionEndNotice from './SessionEndNotice';
 
 const TEXT_AND_BUTTONS_HEIGHT = 410;
+const NOTICE_HEIGHT = 94;
 
-function WelcomeScene({ isCompact }) {
-  const { height } = useWindowDimensions();
-  const freeHeight = height - useSafeAreaInsets().bottom - TEXT_AND_BUTTONS_HEIGHT;
-  const size = isCompact ? { height: 170, truckScale: 0.55 } : { height: freeHeight };
+// After these the driver still has an account.
+const SIGN_IN_END_REASONS = ['replaced', 'reported_stolen', 'ended_by_staff'];
+const PRIMARY_ACTION = { trailingIcon: ArrowRight };
+const SECONDARY_ACTION = { variant: 'secondary' };
+
+function WelcomeScene({ hasNotice }) {
+  const { isShort, isLargeText } = useLayoutMetrics();
+  const contentHeight = TEXT_AND_BUTTONS_HEIGHT + (hasNotice ? NOTICE_HEIGHT : 0);
+  const freeHeight = useWindowDimensions().height - useSafeAreaInsets().bottom - contentHeight;
+  const size = isShort || isLargeText ? { height: 170, truckScale: 0.55 } : { height: freeHeight };
 
   return (
     <RoadScene period="dusk" {...size}>
@@ -48,7 +55,7 @@ function Benefit({ icon, children }) {
 
 export default function WelcomeScreen({ navigation }) {
   const { endReason, nextStep } = useStore(useServices().stores.session);
-  const { isShort, isLargeText } = useLayoutMetrics();
+  const { isLargeText } = useLayoutMetrics();
 
   // The server can also end a sign-in or an application that is half done.
   useEffect(() => {
@@ -73,16 +80,17 @@ export default function WelcomeScreen({ navigation }) {
     onError: (error) => Toast.show({ type: 'error', text1: error.title }),
   });
 
+  const isSignInExpected = SIGN_IN_END_REASONS.includes(endReason);
   const footer = (
     <>
       <Button
-        label="Abrir conta"
-        trailingIcon={ArrowRight}
+        {...(isSignInExpected ? SECONDARY_ACTION : PRIMARY_ACTION)}
+        label={nextStep === 'onboarding' ? 'Continuar cadastro' : 'Abrir conta'}
         isDisabled={healthCheck.isPending}
         onPress={() => navigation.navigate('Onboarding')}
       />
       <Button
-        variant="secondary"
+        {...(isSignInExpected ? PRIMARY_ACTION : SECONDARY_ACTION)}
         label="Entrar"
         isLoading={healthCheck.isPending}
         onPress={healthCheck.mutate}
@@ -91,13 +99,10 @@ export default function WelcomeScreen({ navigation }) {
   );
 
   return (
-    <ScreenLayout
-      hero={<WelcomeScene isCompact={isShort || isLargeText || endReason !== null} />}
-      footer={footer}
-    >
+    <ScreenLayout hero={<WelcomeScene hasNotice={endReason !== null} />} footer={footer}>
       {endReason && <SessionEndNotice endReason={endReason} />}
       <AppText variant="title" role="heading">
-        {'A conta de quem\nvive na estrada'}
+        A conta de quem{isLargeText ? ' ' : '\n'}vive na estrada
       </AppText>
       <Benefit icon={Fuel}>
         Até <BoldText>R$&nbsp;0,10</BoldText> de volta por litro de diesel
@@ -113,6 +118,6 @@ export default function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  benefitText: { flex: 1 },
+  benefit: { flexDirection: 'row', gap: spacing.md },
+  benefitText: { flex: 1, alignSelf: 'center' },
 });
