@@ -16,7 +16,7 @@ export function getDatabaseName(databaseUrl) {
   return decodeURIComponent(databaseName);
 }
 
-function replaceDatabaseName(databaseUrl, databaseName) {
+export function replaceDatabaseName(databaseUrl, databaseName) {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;

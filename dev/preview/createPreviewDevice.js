@@ -3,7 +3,6 @@ import { loadAsync } from 'expo-font';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import documentPhoto from '../fakes/photos/document.png';
 import selfiePhoto from '../fakes/photos/selfie.png';
-import locationSnapshot from '../seed/location-snapshot.json';
 import { browserClipboard, browserSharing, createBrowserStorage } from './browserServices';
 import ScannerPicker from './ScannerPicker';
 
@@ -38,12 +37,17 @@ function createInteractiveServices({ camera, sharing }) {
   };
 }
 
+/** Returns the demo stations and ATMs as a release would bundle them. */
+async function fetchLocationSnapshot() {
+  return (await fetch(`${SANDBOX_URL}/control/location-snapshot`)).json();
+}
+
 /** Returns the fake device on the browser's storage and network. Only tests pass a `preset`. */
-export function createPreviewDevice(preset) {
+export async function createPreviewDevice(preset) {
   const device = createFakeDevice({
     apiUrl: preset?.apiUrl ?? API_URL,
     photoFiles,
-    preset: { locationSnapshot, ...preset },
+    preset: preset ?? { locationSnapshot: await fetchLocationSnapshot() },
   });
   const { setConnected, setForeground } = device.controls;
   window.addEventListener('online', () => setConnected(true));

@@ -8,18 +8,20 @@ import './preview.css';
 
 // Browser tests define `trechoPreset` before the page loads, and drive `trechoDevice.controls`.
 const preset = window.trechoPreset;
-const device = createPreviewDevice(preset);
-window.trechoDevice = device;
 if (preset?.fontScale) {
   emulateFontScale(preset.fontScale);
 }
 
 /** Stores a session for `token` on the first load only, so that a reload acts as an app restart. */
-async function signInOnce(token) {
+async function signInOnce(device, token) {
   if (token && localStorage.getItem('presetToken') !== token) {
     localStorage.setItem('presetToken', token);
     await storeSession(device, token);
   }
 }
 
-signInOnce(preset?.token).then(() => registerRootComponent(() => <App device={device} />));
+createPreviewDevice(preset).then(async (device) => {
+  window.trechoDevice = device;
+  await signInOnce(device, preset?.token);
+  registerRootComponent(() => <App device={device} />);
+});

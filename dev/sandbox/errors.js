@@ -17,6 +17,9 @@ export function handleError(error, _request, response, _next) {
     response.status(error.status).json(error.body);
   } else if (error instanceof ValidationError) {
     response.status(422).json({ status: 422, code: 'validation_failed', detail: error.message });
+  } else if (error.message === 'fetch failed') {
+    const detail = `the server did not respond: ${error.cause.message}`;
+    response.status(502).json({ status: 502, code: 'server_unreachable', detail });
   } else {
     const { status = 500, code = 'sandbox_error', message: detail } = error;
     if (status === 500) console.error(error);

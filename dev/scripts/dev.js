@@ -1,5 +1,10 @@
 import { getFrontendUrls, loadSettings } from '../instance/settings.js';
+import { STAFF_PASSWORD } from '../sandbox/staff/staffMembers.js';
+import { DEMO_DRIVER, DEMO_STAFF } from '../seed/data/logins.js';
+import { runSeed } from '../seed/runner/runSeed.js';
+import { markSeedComplete, markSeedStarted, prepareDatabase } from '../seed/runner/seedState.js';
 import {
+  API_PORT_SETTINGS,
   assertPortsFree,
   printVerificationCodes,
   startDevInstance,
@@ -10,23 +15,45 @@ import { runScript } from './runScript.js';
 
 function printSummary({ settings, apiUrl, sandboxUrl }) {
   const { previewUrl, consoleUrl } = getFrontendUrls(settings);
+  const staffLogins = DEMO_STAFF.map(({ email, role }) => `${email} (${role})`);
   console.log(`
+  Sandbox      ${sandboxUrl}  (start here)
   App preview  ${previewUrl}
-  Sandbox      ${sandboxUrl}
   Console      ${consoleUrl}
   Server       ${apiUrl}
+
+  Driver       ${DEMO_DRIVER.phone} or ${DEMO_DRIVER.email}
+  PIN          ${DEMO_DRIVER.pin}
+  Staff        ${staffLogins.join(', ')}
+  Password     ${STAFF_PASSWORD}
+
+  Sign-in codes appear here and in the sandbox's inbox.
 `);
+}
+
+async function seedDatabase(instance, databaseState) {
+  console.log('Creating the demo data.');
+  await markSeedStarted(instance.databaseUrl, databaseState);
+  await runSeed(instance);
+  await markSeedComplete(instance.databaseUrl);
 }
 
 await runScript(async () => {
   const settings = loadSettings();
-  await assertPortsFree(settings, FRONTEND_PORT_SETTINGS);
+  await assertPortsFree(settings, [...API_PORT_SETTINGS, ...FRONTEND_PORT_SETTINGS]);
+  const databaseState = await prepareDatabase(settings.DATABASE_URL);
   const instance = await startDevInstance(settings);
   try {
+    const shutdown = waitForShutdown(instance);
+    if (!databaseState.isSeeded) {
+      const seeding = seedDatabase(instance, databaseState);
+      const isInterrupted = await Promise.race([seeding, shutdown.then(() => true)]);
+      if (isInterrupted) return;
+    }
     const frontends = startFrontends(instance);
     printSummary(instance);
     printVerificationCodes(instance);
-    await Promise.race([frontends.exited, waitForShutdown(instance)]).finally(frontends.stop);
+    await Promise.race([frontends.exited, shutdown]).finally(frontends.stop);
   } finally {
     await instance.stop();
   }

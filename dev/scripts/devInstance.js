@@ -5,6 +5,8 @@ import { buildServer } from '../instance/serverBinary.js';
 import { SetupError } from '../instance/SetupError.js';
 import { startInstance } from '../instance/startInstance.js';
 
+export const API_PORT_SETTINGS = ['API_PORT', 'SANDBOX_PORT'];
+
 export async function assertPortsFree(settings, settingNames) {
   for (const name of settingNames) {
     const port = Number(settings[name]);
@@ -23,7 +25,6 @@ function printVerificationCode({ recipient, verificationCode }) {
 
 /** Starts the server and the sandbox on the database and ports of `settings`. */
 export async function startDevInstance(settings) {
-  await assertPortsFree(settings, ['API_PORT', 'SANDBOX_PORT']);
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const binaryPath = await buildServer();
   return startInstance({ binaryPath, settings, apiPorts: [settings.API_PORT] });

@@ -7,10 +7,7 @@ export const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
 
 export const PREVIEW_BUILD = {
   workspace: 'dev/preview',
-  sourcePatterns: [
-    'driver-app/{App.js,assets/**,src/**}',
-    'dev/{fakes/**,preview/*.*,seed/location-snapshot.json}',
-  ],
+  sourcePatterns: ['driver-app/{App.js,assets/**,src/**}', 'dev/{fakes/**,preview/*.*}'],
 };
 
 export const CONSOLE_BUILD = {

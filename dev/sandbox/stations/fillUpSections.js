@@ -13,7 +13,7 @@ import { pollOpenOrders } from './stations.js';
 
 const MAX_RENDERED_ORDERS = 3;
 const REVERSAL_WINDOW_MS = 24 * 3_600_000;
-const MAX_LITRES_MILLI = 3_000_000;
+const MAX_LITRES = 3000;
 // Less than the hold, so that the receipt shows the remainder returning to the balance.
 const SUGGESTED_HOLD_FRACTION = 0.9;
 const FUEL_LABELS = { diesel_s10: 'Diesel S10', diesel_s500: 'Diesel S500', other: 'Other fuel' };
@@ -24,8 +24,8 @@ function renderOrderButton(order, label, action) {
 }
 
 function renderSettlementForm(order) {
-  const holdLitresMilli = (order.maxCents * 1000) / getPumpPriceCents(order);
-  const value = Math.floor(Math.min(holdLitresMilli, MAX_LITRES_MILLI) * SUGGESTED_HOLD_FRACTION);
+  const holdLitres = Math.min(order.maxCents / getPumpPriceCents(order), MAX_LITRES);
+  const value = Math.floor(holdLitres * SUGGESTED_HOLD_FRACTION) * 1000;
   return renderForm({
     path: `/fuel-orders/${order.id}/settle`,
     submitLabel: 'Finish fill-up',

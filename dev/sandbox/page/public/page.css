@@ -246,7 +246,7 @@ tr + tr {
 
 label {
   display: grid;
-  flex: 1 1 170px;
+  flex: 1 1 220px;
   gap: 4px;
   max-width: 320px;
   font-size: 13px;
