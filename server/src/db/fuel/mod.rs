@@ -1,6 +1,5 @@
 pub mod atms;
 pub mod cashback;
-pub mod data_export;
 pub mod economy;
 pub mod orders;
 pub mod payouts;

@@ -22,7 +22,9 @@ async fn start_long_poll(
 ) -> JoinHandle<ApiResponse> {
     app.backdate_last_poll(station, 120).await;
     let client = station.client.clone();
-    let poll = tokio::spawn(async move { timeout(POLL_TIMEOUT, client.get("/station/orders?waitSeconds=25")).await.unwrap() });
+    let poll = tokio::spawn(async move {
+        timeout(POLL_TIMEOUT, client.get("/station/orders?waitSeconds=25")).await.unwrap()
+    });
     let wait_until_online =
         async { while driver.get("/stations").await.body["items"][0]["isOnline"] != true {} };
     timeout(POLL_TIMEOUT, wait_until_online).await.unwrap();
