@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'eventsource-parser',
   'lucide-react-native',
+  'ofx-js',
   'standard-navigation',
 ];
 

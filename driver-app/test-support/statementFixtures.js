@@ -15,10 +15,9 @@ export function buildFuelReceipt(fuelOverrides, overrides) {
   return buildReceipt({
     type: 'fuel',
     amountCents: 255_263,
-    counterparty: { name: 'Posto Serra Azul', institution: '', docMasked: '' },
+    counterparty: { name: 'Posto Serra Azul', institution: '', docMasked: '12.345.678/0001-95' },
     fuel: {
       orderId: 'order-1',
-      stationCnpj: '12345678000195',
       pumpNumber: 4,
       fuelType: 'diesel_s10',
       maxCents: 280_000,

@@ -1,4 +1,3 @@
-import { maskCnpj } from '../../utils/masks';
 import { formatCents } from '../../utils/money';
 import { formatLitres } from '../../utils/units';
 import { FUEL_TYPE_LABELS } from '../fuel/fuelTypes';
@@ -15,7 +14,7 @@ function buildFuelRows({ payer, payee, fuel }) {
     {
       label: 'Posto',
       value: payee.name,
-      detail: `${maskCnpj(fuel.stationCnpj)} · bomba ${fuel.pumpNumber}`,
+      detail: `${payee.docMasked} · bomba ${fuel.pumpNumber}`,
     },
     { label: 'Combustível', value: FUEL_TYPE_LABELS[fuel.fuelType] },
     { label: 'Litros', value: formatLitres(fuel.litresMilli) },
