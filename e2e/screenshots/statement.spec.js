@@ -74,7 +74,7 @@ test('statement, search and period', async ({ app, driver, page, sample }) => {
   await app.capture('period');
   await app.fillField('Início', '31/02/2026');
   await app.pressButton('Usar estas datas');
-  await app.expectText('Digite uma data válida');
+  await app.expectText('Confira dia, mês e ano.');
   await app.capture('period-invalid');
 
   await app.pressButton('Últimos 30 dias');

@@ -33,7 +33,8 @@ test('from a report to a closed ticket', async ({ api, app, driver }) => {
 
   const { items } = await driver.client.get('/tickets');
   const staffPath = `/staff/tickets/${items[0].id}`;
-  const message = 'Conferimos com o banco de origem: este foi o valor enviado, sem nenhum desconto.';
+  const message =
+    'Conferimos com o banco de origem: este foi o valor enviado, sem nenhum desconto.';
   await staffClient.post(`${staffPath}/answer`, { message });
   await app.expectText(message);
   await app.capture('answered');

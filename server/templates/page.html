@@ -18,7 +18,7 @@
       --highlight: #ffc93c; --success: #065f46; --danger: #a5312c;
     }
     * { box-sizing: border-box; margin: 0; }
-    body { color: var(--text); font-family: Inter, system-ui, sans-serif; line-height: 1.38; overflow-wrap: anywhere; }
+    body { color: var(--text); font-family: Inter, -apple-system, Roboto, Arial, sans-serif; line-height: 1.38; overflow-wrap: anywhere; }
     h1, .logo, .figure { font-family: "Space Grotesk", sans-serif; font-weight: 700; letter-spacing: -0.02em; line-height: 1.18; }
     .logo { display: flex; align-items: center; gap: 0.4em; font-size: 22px; white-space: nowrap; }
     .secondary, dt { color: var(--text-secondary); }

@@ -18,4 +18,5 @@ dl { margin-top: 8px; font-size: 0.9375rem; }
 dl div { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 2px 16px; padding: 10px 0; }
 dl div + div { border-top: 1px dashed var(--border); }
 dd { font-weight: 600; }
+dd.detail { width: 100%; font-weight: 400; text-align: right; }
 dd.code { font-family: "JetBrains Mono", ui-monospace, monospace; font-weight: 500; }

@@ -5,7 +5,8 @@
 {% macro party_row(label, party) %}
 <div>
   <dt>{{ label }}</dt>
-  <dd>{{ party.name }}{% if !party.institution.is_empty() %} · {{ party.institution }}{% endif %}</dd>
+  <dd>{{ party.name }}</dd>
+  {% if !party.institution.is_empty() %}<dd class="detail secondary">{{ party.institution }}</dd>{% endif %}
 </div>
 {% endmacro %}
 
@@ -36,8 +37,8 @@
   <p class="figure">{{ receipt.transaction.amount_cents.format_brl() }}</p>
   <p class="detail secondary">{{ created_at.strftime("%d/%m/%Y às %H:%M:%S") }} (Brasília)</p>
   <dl>
-    {% call party_row("De", receipt.payer) %}{% endcall %}
     {% call party_row("Para", receipt.payee) %}{% endcall %}
+    {% call party_row("Pago por", receipt.payer) %}{% endcall %}
     {% if let Some(end_to_end_id) = receipt.transaction.end_to_end_id %}
     <div><dt>ID da transação</dt><dd class="code">{{ end_to_end_id }}</dd></div>
     {% endif %}

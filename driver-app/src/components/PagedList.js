@@ -15,24 +15,25 @@ export default function PagedList({ list, header, placeholder, ...flatListProps 
   useScrollToTop(listRef);
 
   return (
-    <FlatList
-      ref={listRef}
-      data={list.items}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
-      ListFooterComponent={<NextPageFooter list={list} />}
-      onEndReached={list.nextPageError ? undefined : list.loadNextPage}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-      {...usePullToRefresh()}
-      {...flatListProps}
-    />
+    <View style={styles.container}>
+      <FlatList
+        ref={listRef}
+        data={list.items}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+        ListFooterComponent={<NextPageFooter list={list} />}
+        onEndReached={list.nextPageError ? undefined : list.loadNextPage}
+        contentContainerStyle={styles.content}
+        {...usePullToRefresh()}
+        {...flatListProps}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.gutter },
+  container: { flex: 1, marginHorizontal: -spacing.gutter },
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   header: { gap: spacing.md, paddingTop: spacing.xxs, paddingBottom: spacing.md },
   placeholder: { flexGrow: 1 },

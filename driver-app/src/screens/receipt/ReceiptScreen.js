@@ -11,6 +11,7 @@ import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { toBrasiliaTime } from '../../utils/dates';
 import FuelReceiptExtras from './FuelReceiptExtras';
+import OriginalReceiptLink from './OriginalReceiptLink';
 import PixRefundLink from './PixRefundLink';
 import ReceiptPanel from './ReceiptPanel';
 import ReceiptSkeleton from './ReceiptSkeleton';
@@ -72,6 +73,7 @@ export default function ReceiptScreen({ navigation, route }) {
       <ReceiptPanel ref={panelRef} receipt={receipt} />
       {receipt.type === 'fuel' && receipt.fuel && <FuelReceiptExtras receipt={receipt} />}
       {receipt.refundableCents > 0 && <PixRefundLink receipt={receipt} />}
+      {receipt.originalTransactionId && <OriginalReceiptLink receipt={receipt} />}
       {isShort && reportButton}
     </ScreenLayout>
   );

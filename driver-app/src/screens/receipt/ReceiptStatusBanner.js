@@ -14,7 +14,7 @@ export default function ReceiptStatusBanner({ receipt: { status, direction, fail
           tone="warning"
           icon={Hourglass}
           title="Não precisa pagar de novo."
-          message="Falta a confirmação do outro banco. Esta tela se atualiza sozinha."
+          message="Só falta a confirmação. Esta tela se atualiza sozinha."
         />
       );
     case 'failed':

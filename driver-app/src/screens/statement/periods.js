@@ -46,7 +46,7 @@ export function parseTypedPeriod({ startText, endText }) {
 
 const isInOrder = (firstDate, secondDate) => !firstDate || !secondDate || firstDate <= secondDate;
 
-const dateSchema = string().test('date', 'Digite uma data válida, com dia, mês e ano.', (text) =>
+const dateSchema = string().test('date', 'Confira dia, mês e ano.', (text) =>
   Boolean(parsePeriodDate(text)),
 );
 

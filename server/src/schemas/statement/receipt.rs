@@ -1,6 +1,7 @@
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use super::fuel_details::FuelReceiptDetails;
 use super::page::StatementDay;
 use crate::domain::cents::Cents;
 use crate::schemas::transaction::{Counterparty, Transaction};
@@ -15,6 +16,8 @@ pub struct Receipt {
     /// The cause of a `failed` status, in Portuguese.
     #[serde(skip_serializing_if = "Option::is_none")]
     pub failure_reason: Option<String>,
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub fuel: Option<FuelReceiptDetails>,
     /// For a PIX, the total of its pending and completed refunds.
     #[serde(skip_serializing_if = "Option::is_none")]
     pub refunded_cents: Option<Cents>,

@@ -1,5 +1,6 @@
 mod export;
 mod fixtures;
+mod fuel;
 mod listing;
 mod public_page;
 mod receipts;

@@ -85,10 +85,21 @@ test('a fill-up shows its litres, price per litre and pending cashback', async (
   expect(getRow('R$ 12,05 de cashback')).toHaveTextContent(/Pendente/);
 });
 
-test('a diesel fill-up offers to record the odometer', async () => {
-  await renderReceipt(buildFuelReceipt({ odometerKm: null }));
+test('a diesel fill-up links to its odometer reading', async () => {
+  const { user, getCurrentRoute } = await renderReceipt(buildFuelReceipt({ orderId: 'order-7' }));
 
-  expect(screen.getByRole('button', { name: /Anotar quilometragem/ })).toBeEnabled();
+  await user.press(screen.getByText('Anotar quilometragem'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Odometer', params: { orderId: 'order-7' } });
+});
+
+test('a refund links to the original receipt', async () => {
+  const refund = buildReceipt({ type: 'refund', originalTransactionId: 'transaction-0' });
+  const { user, getCurrentRoute } = await renderReceipt(refund);
+
+  await user.press(screen.getByText('Ver o comprovante original'));
+
+  expect(getCurrentRoute().params).toEqual({ transactionId: 'transaction-0' });
 });
 
 test('a reversed fill-up says that its cashback was cancelled', async () => {
