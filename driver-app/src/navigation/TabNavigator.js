@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useRecentReceiptsSync } from '../offline/recentReceipts';
 import { usePushNotifications } from '../screens/notifications/usePushNotifications';
+import { usePixKeysPrefetch } from '../screens/pix/keys/usePixKeys';
 import { findTabRoute } from './routes';
 import TabBar from './TabBar';
 import { TABS } from './tabs';
@@ -12,6 +13,7 @@ const tabRoutes = Object.keys(TABS).map(findTabRoute).filter(Boolean);
 
 export default function TabNavigator() {
   useRecentReceiptsSync();
+  usePixKeysPrefetch();
   usePushNotifications();
 
   return (

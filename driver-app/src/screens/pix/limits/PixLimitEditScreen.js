@@ -1,0 +1,62 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+
+import AmountEntry from '../../../components/AmountEntry';
+import Button from '../../../components/Button';
+import ScreenLayout from '../../../components/ScreenLayout';
+import Tag from '../../../components/Tag';
+import { formatCents, formatWholeReais } from '../../../utils/money';
+import { capitalise } from '../../../utils/text';
+import PaymentAlert from '../../payment/PaymentAlert';
+import PinSheet from '../../payment/PinSheet';
+import { LIMIT_PERIODS } from './limitPeriods';
+import { useLimitChange } from './useLimitChange';
+
+const PRESET_CENTS = { daily: [100_000, 500_000, 1_000_000], night: [0, 50_000, 100_000] };
+const INCREASE_TAG = { tone: 'warning', icon: Clock, label: 'Vale daqui a 24 horas' };
+const REDUCTION_TAG = { tone: 'success', icon: Zap, label: 'Vale na hora' };
+
+export default function PixLimitEditScreen({ navigation, route }) {
+  const { period, limitCents: currentCents, maxLimitCents } = route.params.limit;
+  const title = capitalise(LIMIT_PERIODS[period].name);
+  // Zero is a valid limit, so null marks that nothing has been entered.
+  const [enteredCents, setEnteredCents] = useState(null);
+  const limitCents = enteredCents ?? 0;
+  const isIncrease = limitCents > currentCents;
+  const error = limitCents > maxLimitCents ? `O máximo é ${formatCents(maxLimitCents)}.` : null;
+  const change = useLimitChange({
+    period,
+    limitCents,
+    description: `${title} de ${formatCents(limitCents)}`,
+    successText: isIncrease ? 'Aumento pedido. Ele vale em 24 horas.' : 'Limite alterado.',
+    onSuccess: navigation.goBack,
+  });
+
+  const footer = (
+    <>
+      <PaymentAlert payment={change} />
+      <Button
+        label={isIncrease ? 'Pedir aumento' : 'Salvar limite'}
+        isDisabled={change.isDisabled || enteredCents === null || error !== null}
+        onPress={change.start}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout title={title} footer={footer}>
+      <AmountEntry
+        label="Novo limite"
+        cents={limitCents}
+        caption={`Limite atual: ${formatCents(currentCents)}`}
+        error={error}
+        tag={<Tag {...(isIncrease ? INCREASE_TAG : REDUCTION_TAG)} />}
+        presets={PRESET_CENTS[period].map((cents) => ({ label: formatWholeReais(cents), cents }))}
+        note={LIMIT_PERIODS[period].scope}
+        onChange={setEnteredCents}
+      />
+      <PinSheet {...change.pinSheetProps} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,83 @@
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { listRecentRecipients } from '../../../api/pixTransfers';
+import AlertBanner from '../../../components/AlertBanner';
+import AppText from '../../../components/AppText';
+import FieldError from '../../../components/FieldError';
+import ListItem from '../../../components/ListItem';
+import ListPanel from '../../../components/ListPanel';
+import ListSkeleton from '../../../components/ListSkeleton';
+import SectionHeader from '../../../components/SectionHeader';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { colors } from '../../../theme/colors';
+import { spacing } from '../../../theme/layout';
+import { isCompany } from './recipient';
+import { usePixLookup } from './usePixLookup';
+
+export default function RecentRecipients({ isDisabled }) {
+  const lookup = usePixLookup();
+  const { data, error, refetch } = useApiQuery({
+    queryKey: ['pixRecipients'],
+    request: listRecentRecipients,
+    isStoredOffline: true,
+  });
+
+  function renderRecipient(recipient) {
+    const isSelected = lookup.source?.recipientId === recipient.id;
+    const lookupError = isSelected ? lookup.error : null;
+    return (
+      <View key={recipient.id} style={lookupError && styles.failedRow}>
+        <ListItem
+          icon={isCompany(recipient) ? Store : UserRound}
+          tone="accent"
+          title={recipient.name}
+          subtitle={recipient.institution}
+          trailing={
+            isSelected &&
+            lookup.isPending && (
+              <ActivityIndicator aria-label="Buscando" color={colors.accentText} />
+            )
+          }
+          isDisabled={isDisabled || lookup.isPending}
+          onPress={() => lookup.start({ kind: 'recipient', recipientId: recipient.id })}
+        />
+        <FieldError message={lookupError?.title} />
+      </View>
+    );
+  }
+
+  function renderList() {
+    if (error) {
+      return (
+        <AlertBanner
+          message="Não deu para carregar os recentes."
+          actionLabel="Tentar de novo"
+          onActionPress={refetch}
+        />
+      );
+    }
+    if (!data) return <ListSkeleton rowCount={2} />;
+    if (data.items.length === 0) {
+      return (
+        <AppText color="textSecondary">
+          Quem receber um Pix seu aparece aqui, para você enviar de novo com um toque.
+        </AppText>
+      );
+    }
+    return <ListPanel>{data.items.map(renderRecipient)}</ListPanel>;
+  }
+
+  return (
+    <>
+      <SectionHeader title="Recentes" style={styles.heading} />
+      {renderList()}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm },
+  failedRow: { paddingBottom: spacing.md },
+});
