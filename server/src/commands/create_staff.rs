@@ -6,7 +6,7 @@ use sqlx::Connection;
 use crate::clock::Clock;
 use crate::config::DatabaseConfig;
 use crate::crypto::password_hasher::PasswordHasher;
-use crate::db::audit::insert_audit_entry;
+use crate::db::audit::insert_audit_entries;
 use crate::db::connection::open_connection;
 use crate::db::staff::members::{HashedPassword, insert_member, replace_member};
 use crate::db::staff::sign_in_attempts::delete_attempts;
@@ -65,7 +65,7 @@ pub async fn create_staff(arguments: Arguments) -> anyhow::Result<()> {
     let entry = NewAuditEntry::new(staff_id, action, staff_id)
         .with_reason("Comando create-staff no servidor")
         .with_details(json!({ "role": role }));
-    insert_audit_entry(&mut transaction, &entry, current_time).await?;
+    insert_audit_entries(&mut transaction, &[entry], current_time).await?;
     transaction.commit().await?;
 
     println!("{} can sign in to the console.", member.email);

@@ -1,26 +1,25 @@
 use jiff::Timestamp;
 use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 use crate::schemas::audit::{AuditAction, AuditEntry, AuditFilter, NewAuditEntry};
 use crate::schemas::pagination::{Cursor, PAGE_QUERY_LIMIT, Page};
 
-pub async fn insert_audit_entry(
+pub async fn insert_audit_entries(
     connection: &mut PgConnection,
-    entry: &NewAuditEntry,
+    entries: &[NewAuditEntry],
     current_time: Timestamp,
 ) -> sqlx::Result<()> {
+    let ids: Vec<_> = entries.iter().map(|_| Uuid::now_v7()).collect();
     sqlx::query!(
         "INSERT INTO audit_entries (id, staff_id, action, subject_id, reason, details, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7)",
-        Uuid::now_v7(),
-        entry.staff_id,
-        entry.action as AuditAction,
-        entry.subject_id,
-        entry.reason,
-        entry.details,
+         SELECT ($3::uuid[])[ordinality], staff_id, action, subject_id, reason, details, $2
+         FROM jsonb_populate_recordset(NULL::audit_entries, $1) WITH ORDINALITY",
+        Json(entries) as _,
         current_time.to_sqlx(),
+        &ids,
     )
     .execute(connection)
     .await?;
@@ -38,6 +37,8 @@ pub async fn list_audit_entries(
         r#"SELECT entry.id, staff_id, actor.name AS staff_name, action AS "action: AuditAction",
                   subject_id, reason, details, entry.created_at,
                   COALESCE((SELECT name FROM drivers WHERE account_id = subject_id),
+                           (SELECT name FROM stations WHERE id = subject_id),
+                           (SELECT name FROM atms WHERE id = subject_id),
                            (SELECT name FROM staff_members WHERE id = subject_id),
                            (SELECT protocol_number::text FROM tickets WHERE id = subject_id)
                   ) AS subject_name

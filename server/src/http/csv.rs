@@ -11,19 +11,18 @@ use jiff::civil::Date;
 use regex::Regex;
 
 use crate::domain::cents::Cents;
+use crate::domain::formats::text::compile_pattern;
 use crate::domain::time::to_brasilia_time;
 
 const BYTE_ORDER_MARK: &str = "\u{feff}";
 
 /// The start of a formula. A spreadsheet in another locale also starts a cell after a comma, a tab
 /// or a line break.
-static FORMULA_START: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r#"(^|[,\t\r\n])([\s"]*[=+\-@＝＋－＠])"#).expect("the pattern is valid")
-});
+static FORMULA_START: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r#"(^|[,\t\r\n])([\s"]*[=+\-@＝＋－＠])"#));
 /// Text that a spreadsheet converts to a number or a date, losing zeros or digits.
-static NUMERIC_TEXT: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"^\s*[0-9]+(?:[.,/:eE-][0-9]+){0,2}%?\s*$").expect("the pattern is valid")
-});
+static NUMERIC_TEXT: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"^\s*[0-9]+(?:[.,/:eE-][0-9]+){0,2}%?\s*$"));
 
 #[derive(Clone, Copy)]
 pub enum CsvCell<'a> {

@@ -57,6 +57,7 @@ pub enum AuditAction {
     StaffPasswordReset,
 }
 
+#[derive(Serialize)]
 pub struct NewAuditEntry {
     pub staff_id: Uuid,
     pub action: AuditAction,

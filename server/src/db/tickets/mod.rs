@@ -36,6 +36,19 @@ pub async fn insert_ticket(
     .await
 }
 
+/// Finds the order whose payment or cashback is `transaction_id`.
+pub async fn find_fuel_order_id(
+    connection: &mut PgConnection,
+    transaction_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM fuel_orders WHERE transaction_id = $1 OR cashback_transaction_id = $1",
+        transaction_id,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
 pub async fn list_unclosed_reports(
     connection: &mut PgConnection,
     account_id: Uuid,

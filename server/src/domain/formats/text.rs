@@ -2,11 +2,12 @@ use std::sync::LazyLock;
 
 use deunicode::deunicode_char;
 use regex::Regex;
+use unicode_normalization::UnicodeNormalization;
 
 /// Zero-width and bidirectional marks, which messaging apps add to copied text.
 static FORMAT_CHARACTERS: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"\p{Cf}"));
 
-pub(super) fn compile_pattern(pattern: &str) -> Regex {
+pub fn compile_pattern(pattern: &str) -> Regex {
     Regex::new(pattern).expect("pattern is a valid regular expression")
 }
 
@@ -41,14 +42,15 @@ pub(super) fn has_only_digits(text: &str) -> bool {
     text.bytes().all(|byte| byte.is_ascii_digit())
 }
 
-/// Returns free text as one trimmed line with single spaces and no invisible or control
-/// characters. That includes NUL, which PostgreSQL rejects.
+/// Returns free text as one trimmed line with single spaces, composed accents and no invisible or
+/// control characters. That includes NUL, which PostgreSQL rejects.
 pub fn clean_single_line(input: &str) -> String {
-    remove_invisible_characters(input)
+    let line = remove_invisible_characters(input)
         .replace(char::is_control, " ")
         .split_whitespace()
         .collect::<Vec<_>>()
-        .join(" ")
+        .join(" ");
+    if line.is_ascii() { line } else { line.nfc().collect() }
 }
 
 /// Reduces `input` to `[a-z0-9]*`. Applied to both the query and the searched text, it makes a

@@ -1,1 +1,3 @@
 pub mod members;
+pub mod queue_counts;
+pub mod reconciliation;

@@ -65,11 +65,13 @@ pub async fn report_problem(
             return Err(TOO_MANY_TICKETS.with_detail(detail).into());
         }
         None => {
+            let fuel_order_id =
+                db::tickets::find_fuel_order_id(&mut work, report.transaction_id).await?;
             let ticket = NewTicket {
                 kind: TicketKind::DriverReport,
                 account_id,
                 transaction_id,
-                fuel_order_id: None,
+                fuel_order_id,
                 description: text,
             };
             open_ticket(&mut work, ticket).await?.context("duplicate report under account lock")?

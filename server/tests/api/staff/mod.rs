@@ -1,8 +1,11 @@
+mod access_control;
 mod adjustments;
 mod audit;
 mod create_staff;
 mod driver_tickets;
 mod members;
+mod queue_counts;
+mod reconciliation;
 mod sessions;
 mod sign_in;
 mod ticket_queue;

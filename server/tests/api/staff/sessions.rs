@@ -48,6 +48,18 @@ async fn request_restarts_idle_timeout(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn polling_queue_counts_does_not_restart_idle_timeout(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let analyst = app.create_analyst().await;
+    simulate_idle_minutes(&app, 20).await;
+    analyst.get("/staff/queue-counts").await.assert_success();
+
+    simulate_idle_minutes(&app, 20).await;
+
+    analyst.get("/staff/me").await.assert_problem(401, "invalid_token");
+}
+
+#[sqlx::test]
 async fn job_deletes_only_expired_sessions(pool: PgPool) {
     let app = TestApp::new(pool).await;
     app.create_analyst().await;

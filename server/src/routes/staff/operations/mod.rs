@@ -1,6 +1,8 @@
 mod adjustments;
 mod audit;
 mod members;
+mod queue_counts;
+mod reconciliation;
 mod tickets;
 
 use crate::routes::ApiRouter;
@@ -10,5 +12,7 @@ pub fn routes() -> ApiRouter {
         .merge(adjustments::routes())
         .merge(audit::routes())
         .merge(members::routes())
+        .merge(queue_counts::routes())
+        .merge(reconciliation::routes())
         .merge(tickets::routes())
 }
