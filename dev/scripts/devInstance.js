@@ -4,6 +4,7 @@ import { createDatabaseIfMissing } from '../instance/database.js';
 import { buildServer } from '../instance/serverBinary.js';
 import { SetupError } from '../instance/SetupError.js';
 import { startInstance } from '../instance/startInstance.js';
+import { isVisibleMessage } from '../sandbox/staff/staffMembers.js';
 
 export const API_PORT_SETTINGS = ['API_PORT', 'SANDBOX_PORT'];
 
@@ -19,8 +20,9 @@ export async function assertPortsFree(settings, settingNames) {
   }
 }
 
-function printVerificationCode({ recipient, verificationCode }) {
-  if (verificationCode) console.log(`Verification code for ${recipient}: ${verificationCode}`);
+function printVerificationCode(message) {
+  if (!message.verificationCode || !isVisibleMessage(message)) return;
+  console.log(`Verification code for ${message.recipient}: ${message.verificationCode}`);
 }
 
 /** Starts the server and the sandbox on the database and ports of `settings`. */

@@ -3,6 +3,7 @@ import { object, string } from 'yup';
 import { renderCode, renderTable, renderTag } from '../page/components.js';
 import { formatTime } from '../page/format.js';
 import { html } from '../page/html.js';
+import { isVisibleMessage } from '../staff/staffMembers.js';
 import { addMessage, clearMessages, listMessages, readVerificationCode } from './inbox.js';
 
 const MAX_LISTED_MESSAGES = 200;
@@ -16,6 +17,7 @@ function renderInbox(sandbox) {
     headings: ['Code', 'Message', 'Channel', 'Time'],
     emptyText: 'No messages yet. Ask for a sign-in code in the app and it appears here.',
     rows: listMessages(sandbox)
+      .filter(isVisibleMessage)
       .slice(0, MAX_RENDERED_MESSAGES)
       .map((message) => [
         message.verificationCode && renderCode(message.verificationCode),

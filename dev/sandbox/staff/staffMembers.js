@@ -16,6 +16,9 @@ const adminClients = new WeakMap();
 
 export const getStaffMembers = (sandbox) => sandbox.store.getCollection('staff');
 
+/** The sandbox's own sign-in codes are hidden, because a person would mistake them for theirs. */
+export const isVisibleMessage = ({ recipient }) => recipient !== SANDBOX_ADMIN.email;
+
 const readCookie = ({ headers }) => headers.getSetCookie()[0].split(';')[0];
 
 /** Creates or resets a staff member, signs in, and returns the `Cookie` header's value. */
