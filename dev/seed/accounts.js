@@ -17,11 +17,11 @@ async function openDemoAccount(context) {
 
 /** Returns an event that leaves an application in the identity queue, with `flag` if given. */
 function createApplicationEvent({ daysAgo, time, flag, ...applicant }) {
-  async function run({ control }) {
+  async function submitApplication({ control }) {
     const { cpf } = await control.createDriver({ ...applicant, kycStatus: 'pending_review' });
     if (flag) await control.post('/identity-checks/flag', { cpf, flag });
   }
-  return { daysAgo, time, run };
+  return { daysAgo, time, run: submitApplication };
 }
 
 function markNotificationsRead({ driver, currentTime }) {

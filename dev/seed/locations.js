@@ -27,7 +27,7 @@ async function createLocations(context) {
 
 /** Returns an event in which stations publish the prices in `stations.csv` plus `offsetCents`. */
 function createPriceEvent(daysAgo, offsetCents) {
-  async function run({ stations, createClient }) {
+  async function publishPrices({ stations, createClient }) {
     for (const { name, apiKey, dieselS10Cents, dieselS500Cents } of stations) {
       if (name === STALE_PRICE_STATION_NAME) continue;
       await createClient(apiKey).put('/station/prices', {
@@ -36,7 +36,7 @@ function createPriceEvent(daysAgo, offsetCents) {
       });
     }
   }
-  return { daysAgo, time: '05:00', run };
+  return { daysAgo, time: '05:00', run: publishPrices };
 }
 
 export default [
