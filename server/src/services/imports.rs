@@ -2,7 +2,6 @@
 
 use anyhow::Context;
 use serde_json::json;
-use sqlx::PgConnection;
 use tokio::sync::watch;
 use tokio::task::spawn_blocking;
 use tracing::Instrument;
@@ -34,8 +33,7 @@ pub async fn preview_import(
     kind: ImportKind,
     upload: ImportUpload,
 ) -> Result<ImportPreview> {
-    let file = parse_upload(kind, upload).await?;
-    Ok(plan_import(&mut *state.pool.acquire().await?, file).await?.into())
+    Ok(plan_import(state, kind, upload).await?.into())
 }
 
 /// Validates the upload, and writes it in a task that outlives the request.
@@ -46,15 +44,8 @@ pub async fn start_import(
     upload: ImportUpload,
 ) -> Result<watch::Receiver<ImportProgress>> {
     let reason = format!("Importação da planilha {}", upload.file_name).trim_end().to_owned();
-    let file = parse_upload(kind, upload).await?;
-    let mut work = UnitOfWork::begin(state).await?;
-    if !db::imports::try_lock_imports(&mut work).await? {
-        return Err(IMPORT_IN_PROGRESS.with_detail("another import holds the lock").into());
-    }
-    let plan = plan_import(&mut work, file).await?;
+    let plan = plan_import(state, kind, upload).await?;
     if !plan.is_valid() {
-        // Nothing was written. Unlike a drop, a commit releases the lock before the response.
-        work.commit().await?;
         let ImportPreview { error_count, errors, missing_fields, .. } = plan.into();
         return Err(INVALID_IMPORT
             .with_detail(format!("file has {error_count} errors and lacks {missing_fields:?}"))
@@ -63,6 +54,10 @@ pub async fn start_import(
             .into());
     }
 
+    let mut work = UnitOfWork::begin(state).await?;
+    if !db::imports::try_lock_imports(&mut work).await? {
+        return Err(IMPORT_IN_PROGRESS.with_detail("another import holds the lock").into());
+    }
     let (progress, receiver) = watch::channel(ImportProgress {
         status: ImportStatus::Running,
         written_count: 0,
@@ -73,19 +68,26 @@ pub async fn start_import(
     Ok(receiver)
 }
 
-async fn parse_upload(kind: ImportKind, upload: ImportUpload) -> Result<ParsedFile> {
-    let task = spawn_blocking(move || ParsedFile::parse(&upload.file, kind, upload.options));
-    Ok(task.await.context("the import parser panicked")??)
-}
+/// Holds no connection while it computes, because a large file can outlast the idle timeout of a
+/// transaction. If a planned record is created meanwhile, its unique index fails the import.
+async fn plan_import(
+    state: &AppState,
+    kind: ImportKind,
+    upload: ImportUpload,
+) -> Result<ImportPlan> {
+    let parser = spawn_blocking(move || ParsedFile::parse(&upload.file, kind, upload.options));
+    let file = parser.await.context("the import parser panicked")??;
 
-async fn plan_import(connection: &mut PgConnection, file: ParsedFile) -> Result<ImportPlan> {
     let lookup_values = file.list_lookup_values();
-    let stored_records = match file.kind {
-        ImportKind::Stations => db::imports::list_stations(connection, &lookup_values).await?,
-        ImportKind::Atms => db::imports::list_atms(connection, &lookup_values).await?,
+    let mut connection = state.pool.acquire().await?;
+    let stored_records = match kind {
+        ImportKind::Stations => db::imports::list_stations(&mut connection, &lookup_values).await?,
+        ImportKind::Atms => db::imports::list_atms(&mut connection, &lookup_values).await?,
     };
-    let task = spawn_blocking(move || ImportPlan::new(file, &stored_records));
-    Ok(task.await.context("the import planner panicked")?)
+    drop(connection);
+
+    let planner = spawn_blocking(move || ImportPlan::new(file, &stored_records));
+    Ok(planner.await.context("the import planner panicked")?)
 }
 
 struct ImportWriter {

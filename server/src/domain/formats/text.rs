@@ -13,6 +13,9 @@ pub fn compile_pattern(pattern: &str) -> Regex {
 
 /// Deletes Unicode format characters and replaces non-breaking spaces with spaces.
 pub(super) fn remove_invisible_characters(input: &str) -> String {
+    if input.is_ascii() {
+        return input.to_owned();
+    }
     FORMAT_CHARACTERS.replace_all(input, "").replace(['\u{a0}', '\u{202f}'], " ")
 }
 

@@ -46,7 +46,6 @@ pub struct ImportCounts {
 }
 
 pub struct ImportPlan {
-    pub kind: ImportKind,
     pub mapping: ImportMapping,
     pub rows: Vec<ImportRow>,
     pub counts: ImportCounts,
@@ -88,7 +87,7 @@ impl ImportPlan {
             unchanged_count: count_rows(ImportAction::Keep),
             duplicate_count,
         };
-        Self { kind: file.kind, mapping: file.mapping, rows, counts, missing_fields, errors }
+        Self { mapping: file.mapping, rows, counts, missing_fields, errors }
     }
 
     pub fn is_valid(&self) -> bool {

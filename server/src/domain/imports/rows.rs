@@ -24,7 +24,7 @@ pub struct ImportError {
 
 /// A file whose cells are parsed, before it is compared with the stored records.
 pub struct ParsedFile {
-    pub kind: ImportKind,
+    pub(super) kind: ImportKind,
     pub(super) mapping: ImportMapping,
     pub(super) options: ImportOptions,
     pub(super) defaults: Record,
