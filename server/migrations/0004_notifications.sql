@@ -1,6 +1,8 @@
 CREATE TYPE notification_category AS ENUM ('fuel', 'cashback', 'pix', 'bills', 'card', 'account');
-CREATE TYPE notification_subject AS ENUM
-    ('account', 'transaction', 'fuel_order', 'fuel_reservation', 'bill', 'card', 'ticket');
+CREATE TYPE notification_subject AS ENUM (
+    'account', 'security', 'pin_recovery', 'transaction', 'fuel_order', 'fuel_reservation', 'bill',
+    'card', 'ticket'
+);
 
 CREATE TABLE notifications (
     id uuid NOT NULL,

@@ -42,6 +42,8 @@ CREATE TABLE identity_reviews (
     rejection_reason text,
     -- The outbox of identity checks. NULL once the gateway has the application.
     next_check_at timestamptz,
+    -- The time at which an approved and unused PIN recovery lapses.
+    expires_at timestamptz,
     created_at timestamptz NOT NULL,
     CHECK ((kind = 'application') = (document_id IS NOT NULL)),
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL))

@@ -21,7 +21,11 @@ pub enum NotificationCategory {
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "notification_subject", rename_all = "snake_case")]
 pub enum NotificationSubject {
+    /// The account's status.
     Account,
+    /// A change that the driver should dispute if someone else made it.
+    Security,
+    PinRecovery,
     Transaction,
     FuelOrder,
     FuelReservation,

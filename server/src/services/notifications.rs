@@ -15,17 +15,23 @@ pub async fn notify_driver(work: &mut UnitOfWork, notification: NewNotification)
     Ok(db::notifications::insert_notification(work, &notification, current_time).await?)
 }
 
-/// Notifies the driver of a change to the account's status or security.
-pub async fn notify_account_change(
+/// Notifies the driver of a change that an intruder could have made, such as a sign-in.
+pub async fn notify_account_change(work: &mut UnitOfWork, account_id: Uuid, title: &str, body: &str) -> Result<()> {
+    notify_account_subject(work, account_id, NotificationSubject::Security, title, body).await
+}
+
+/// Sends a notification in the `account` category, which cannot be muted.
+pub async fn notify_account_subject(
     work: &mut UnitOfWork,
     account_id: Uuid,
+    subject_type: NotificationSubject,
     title: &str,
     body: &str,
 ) -> Result<()> {
     let notification = NewNotification {
         account_id,
         category: NotificationCategory::Account,
-        subject_type: NotificationSubject::Account,
+        subject_type,
         subject_id: account_id,
         title: title.to_owned(),
         body: body.to_owned(),

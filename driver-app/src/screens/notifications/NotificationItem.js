@@ -6,6 +6,7 @@ import ListItem from '../../components/ListItem';
 import { colors } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import { formatRelativeDateTime } from '../../utils/dates';
+import { CURRENCY_PREFIX } from '../../utils/money';
 import { capitalise } from '../../utils/text';
 import { ACCOUNT_CATEGORY, OPTIONAL_CATEGORIES } from './categories';
 import { openSubject } from './subjectRoutes';
@@ -20,13 +21,12 @@ export default function NotificationItem({ notification, serverTime }) {
 
   return (
     <ListItem
-      aria-label={`${isNew ? 'Nova: ' : ''}${title}. ${body} ${time}`}
       icon={icon}
       tone={tone}
       overline={time}
       title={title}
-      subtitle={body}
-      trailing={isNew && <View style={styles.unreadMark} />}
+      subtitle={body.replaceAll('R$ ', CURRENCY_PREFIX)}
+      trailing={isNew && <View role="img" aria-label="Nova" style={styles.unreadMark} />}
       onPress={() => openSubject(navigation, notification)}
     />
   );

@@ -17,6 +17,8 @@ import { maskCep, maskCpf, maskPhone } from '../../utils/masks';
 import { formatAddress } from '../address/address';
 import NavigationItem from './NavigationItem';
 
+const LINE_BREAK_OPPORTUNITY = '\u200b';
+
 function PersonalData({ profile }) {
   const identityItems = [
     { label: 'Nome', value: profile.name },
@@ -42,7 +44,7 @@ function PersonalData({ profile }) {
         <NavigationItem
           icon={Mail}
           title="E-mail"
-          subtitle={profile.email}
+          subtitle={profile.email.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}
           routeName="ChangeContact"
           params={{ kind: 'email' }}
         />

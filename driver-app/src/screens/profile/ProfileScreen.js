@@ -20,6 +20,7 @@ import { useAccount } from '../../hooks/useAccount';
 import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import AppLockToggle from '../appLock/AppLockToggle';
 import SignOutButton from '../signIn/SignOutButton';
+import { useTerms } from '../terms/useTerms';
 import AccountPanel from './AccountPanel';
 import NavigationItem from './NavigationItem';
 
@@ -34,6 +35,8 @@ function MenuSection({ title, children }) {
 
 export default function ProfileScreen() {
   const account = useAccount();
+  // Stores the support number before it is needed: a call works where data does not.
+  useTerms();
 
   return (
     <ScreenLayout title="Perfil">

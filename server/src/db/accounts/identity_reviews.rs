@@ -27,6 +27,7 @@ pub struct Review {
     pub document_id: Option<Uuid>,
     pub flags: Option<Vec<IdentityFlag>>,
     pub rejection_reason: Option<String>,
+    pub expires_at: Option<jiff_sqlx::Timestamp>,
     pub created_at: Timestamp,
 }
 
@@ -55,7 +56,7 @@ pub async fn find_review(
     sqlx::query_as!(
         Review,
         r#"SELECT id, account_id, kind AS "kind: _", status AS "status: _", selfie_id, document_id,
-                  flags AS "flags: _", rejection_reason, created_at
+                  flags AS "flags: _", rejection_reason, expires_at, created_at
            FROM identity_reviews WHERE id = $1"#,
         review_id,
     )
@@ -73,7 +74,7 @@ pub async fn find_latest_review(
     sqlx::query_as!(
         Review,
         r#"SELECT id, account_id, kind AS "kind: _", status AS "status: _", selfie_id, document_id,
-                  flags AS "flags: _", rejection_reason, created_at
+                  flags AS "flags: _", rejection_reason, expires_at, created_at
            FROM identity_reviews
            WHERE account_id = $1 AND kind = $2 AND session_id = COALESCE($3, session_id)
            ORDER BY created_at DESC, id DESC LIMIT 1"#,
@@ -100,6 +101,13 @@ pub async fn update_status(
     )
     .execute(connection)
     .await?;
+    Ok(())
+}
+
+pub async fn set_expiry(connection: &mut PgConnection, review_id: Uuid, expires_at: Timestamp) -> sqlx::Result<()> {
+    sqlx::query!("UPDATE identity_reviews SET expires_at = $2 WHERE id = $1", review_id, expires_at.to_sqlx())
+        .execute(connection)
+        .await?;
     Ok(())
 }
 

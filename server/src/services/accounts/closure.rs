@@ -54,10 +54,12 @@ async fn list_closure_blockers(
     account: &LockedAccount,
 ) -> Result<Vec<ClosureBlocker>> {
     let pending_payments = db::accounts::status::sum_pending_payments(work, account.id).await?;
+    let cashback = db::fuel::cashback::get_totals(work, account.id).await?;
     let amounts = [
         (ClosureBlockerKind::Balance, account.get_available_cents()),
         (ClosureBlockerKind::Holds, account.held_cents),
         (ClosureBlockerKind::PendingPayments, pending_payments),
+        (ClosureBlockerKind::PendingCashback, cashback.pending_cents),
         (ClosureBlockerKind::Receivable, account.receivable_cents),
     ];
     let mut blockers: Vec<_> = amounts

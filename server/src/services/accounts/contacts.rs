@@ -103,7 +103,7 @@ pub(super) async fn warn_previous_contact(state: &AppState, contact: &Contact) {
         "Trecho: este contato foi removido da sua conta. Se o pedido foi de outra pessoa, ligue {}.",
         state.config.support_phone
     );
-    send_message(state, contact, "Seu contato na Trecho mudou", text).await.ok();
+    send_message(state, contact, "Seu contato no Trecho mudou", text).await.ok();
 }
 
 /// Before the PIN step, only a session that is opening an account may prove further contacts.

@@ -1,5 +1,6 @@
 //! The effects of deciding a pending review, whether the gateway or staff decide it.
 
+use jiff::SignedDuration;
 use uuid::Uuid;
 
 use crate::db::accounts::identity_reviews::{self, Review};
@@ -7,9 +8,13 @@ use crate::db::accounts::status::update_kyc_status;
 use crate::domain::account::KycStatus;
 use crate::error::{OrNotFound, Result};
 use crate::schemas::accounts::identity::{ReviewKind, ReviewStatus};
+use crate::schemas::notifications::NotificationSubject;
 use crate::services::ledger::{self, LockedAccount};
-use crate::services::notifications::notify_account_change;
+use crate::services::notifications::notify_account_subject;
 use crate::services::unit_of_work::UnitOfWork;
+
+/// An unused approval must lapse, because it lets whoever holds the phone set the PIN.
+const RECOVERY_LIFETIME: SignedDuration = SignedDuration::from_hours(7 * 24);
 
 /// A review's status changes only under its account's lock, so the second read is current.
 pub(super) async fn lock_review(
@@ -30,8 +35,11 @@ pub(super) async fn approve_review(
     match review.kind {
         ReviewKind::Application => approve_application(work, account).await,
         ReviewKind::PinRecovery => {
-            let body = "Crie a senha nova no celular em que você fez o pedido.";
-            notify_account_change(work, account.id, "Troca de senha liberada", body).await
+            let expires_at = work.current_time + RECOVERY_LIFETIME;
+            identity_reviews::set_expiry(work, review.id, expires_at).await?;
+            let subject = NotificationSubject::PinRecovery;
+            let body = "Crie a senha nova em até 7 dias, no celular em que você fez o pedido.";
+            notify_account_subject(work, account.id, subject, "Troca de senha liberada", body).await
         }
     }
 }
@@ -43,18 +51,19 @@ pub(super) async fn reject_review(
     reason: &str,
 ) -> Result<()> {
     identity_reviews::update_status(work, review.id, ReviewStatus::Rejected, Some(reason)).await?;
-    let title = match review.kind {
+    let (subject, title) = match review.kind {
         ReviewKind::Application => {
             update_kyc_status(work, account, KycStatus::Rejected).await?;
-            "Seu cadastro precisa de ajuste"
+            (NotificationSubject::Account, "Seu cadastro precisa de ajuste")
         }
-        ReviewKind::PinRecovery => "Troca de senha não liberada",
+        ReviewKind::PinRecovery => (NotificationSubject::PinRecovery, "Troca de senha não liberada"),
     };
-    notify_account_change(work, account.id, title, reason).await
+    notify_account_subject(work, account.id, subject, title, reason).await
 }
 
 async fn approve_application(work: &mut UnitOfWork, account: &mut LockedAccount) -> Result<()> {
     update_kyc_status(work, account, KycStatus::Approved).await?;
     let body = "Você já pode receber Pix, pagar contas e abastecer com cashback.";
-    notify_account_change(work, account.id, "Sua conta foi aprovada", body).await
+    let subject = NotificationSubject::Account;
+    notify_account_subject(work, account.id, subject, "Sua conta foi aprovada", body).await
 }

@@ -1,6 +1,7 @@
 //! A verification code alone never resets a PIN, because a thief has the SIM. Staff compare a new
 //! selfie with the application, and only the session that sent it can then set the PIN.
 
+use jiff::Timestamp;
 use sqlx::PgConnection;
 
 use super::photos::{PhotoUploads, prepare_photo, store_photo};
@@ -33,7 +34,7 @@ pub async fn request_recovery(
 
     let mut work = UnitOfWork::begin(state).await?;
     lock_session_account(&mut work, account_id, session.id).await?;
-    let status = get_recovery(&mut work, session).await?.status;
+    let status = get_recovery(&mut work, session, state.clock.now()).await?.status;
     if matches!(status, PinRecoveryStatus::Pending | PinRecoveryStatus::Approved) {
         return Ok(());
     }
@@ -52,8 +53,8 @@ pub async fn request_recovery(
     Ok(work.commit().await?)
 }
 
-pub async fn get_recovery(connection: &mut PgConnection, session: &Session) -> Result<PinRecovery> {
-    let Some(review) = find_recovery_review(connection, session).await? else {
+pub async fn get_recovery(connection: &mut PgConnection, session: &Session, current_time: Timestamp) -> Result<PinRecovery> {
+    let Some(review) = find_recovery_review(connection, session, current_time).await? else {
         return Ok(PinRecovery::default());
     };
     let status = match review.status {
@@ -79,7 +80,7 @@ pub async fn complete_recovery(
 
     let mut work = UnitOfWork::begin(state).await?;
     let mut account = lock_session_account(&mut work, account_id, session.id).await?;
-    let review_id = match find_recovery_review(&mut work, session).await? {
+    let review_id = match find_recovery_review(&mut work, session, state.clock.now()).await? {
         Some(Review { id, status: ReviewStatus::Approved, .. }) => id,
         Some(Review { status: ReviewStatus::Completed, .. }) => {
             // A retry after a lost response: `new_pin` is already the PIN.
@@ -98,11 +99,14 @@ pub async fn complete_recovery(
     Ok(SessionToken { token: state.token_signer.sign_token(session_id)? })
 }
 
+/// Returns the session's newest recovery, unless it has lapsed.
 async fn find_recovery_review(
     connection: &mut PgConnection,
     session: &Session,
+    current_time: Timestamp,
 ) -> Result<Option<Review>> {
     let account_id = require_account_id(session)?;
     let kind = ReviewKind::PinRecovery;
-    Ok(identity_reviews::find_latest_review(connection, account_id, kind, Some(session.id)).await?)
+    let review = identity_reviews::find_latest_review(connection, account_id, kind, Some(session.id)).await?;
+    Ok(review.filter(|review| review.expires_at.is_none_or(|time| time.to_jiff() > current_time)))
 }

@@ -9,9 +9,10 @@ use crate::domain::session::{SessionEndReason, SessionScope};
 use crate::error::{OrInvalidField, Refusal, Result};
 use crate::schemas::accounts::staff::StaffContactChange;
 use crate::schemas::audit::{AuditAction, NewAuditEntry};
+use crate::schemas::notifications::NotificationSubject;
 use crate::services::audit::record_audit_entry;
 use crate::services::ledger::{self, LockedAccount};
-use crate::services::notifications::notify_account_change;
+use crate::services::notifications::notify_account_subject;
 use crate::services::sessions::end_sessions;
 use crate::services::text_input::require_reason;
 use crate::services::unit_of_work::UnitOfWork;
@@ -43,7 +44,7 @@ pub async fn set_account_blocked(
         return Ok(());
     }
     update_status(&mut work, &mut account, status).await?;
-    notify_account_change(&mut work, account_id, title, body).await?;
+    notify_account_subject(&mut work, account_id, NotificationSubject::Account, title, body).await?;
     record_audit_entry(&mut work, entry).await?;
     Ok(work.commit().await?)
 }

@@ -52,7 +52,7 @@ pub async fn send_code(
     let text = format!(
         "Trecho: use {code} para {purpose}. Vale por 10 minutos. Nunca passe para outra pessoa, nem para a nossa equipe."
     );
-    let delivery = send_message(state, contact, "Seu código da Trecho", text).await;
+    let delivery = send_message(state, contact, "Seu código do Trecho", text).await;
     if delivery.is_err() {
         // A code that was not sent must not delay the retry or replace the previous code.
         codes::delete_code(&mut *state.pool.acquire().await?, code_id).await?;

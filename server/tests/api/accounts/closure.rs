@@ -7,6 +7,8 @@ use trecho_server::services::ledger::{self, NewTransaction};
 use crate::support::app::TestApp;
 use crate::support::client::{ApiClient, ApiResponse};
 use crate::support::driver::PIN;
+use crate::support::fuel::Settlement;
+use crate::support::pix::PERSON_KEY;
 
 async fn close_account(session: &ApiClient) -> ApiResponse {
     session.post("/account/closure", json!({ "pin": PIN })).await
@@ -80,4 +82,24 @@ async fn blocked_account_cannot_close(pool: PgPool) {
     app.set_account_status(&driver, "blocked").await;
 
     assert_blockers(&driver, json!([{ "kind": "account_blocked", "amountCents": null }])).await;
+}
+
+#[sqlx::test]
+async fn pending_payment_blocks_closure(pool: PgPool) {
+    let app = TestApp::with_pix_gateway(pool).await;
+    let driver = app.create_driver_with_balance(3_000).await;
+    app.mock_payment_status("pending").await;
+    driver.send_pix(PERSON_KEY, 3_000).await.assert_success();
+
+    assert_blockers(&driver, json!([{ "kind": "pending_payments", "amountCents": 3_000 }])).await;
+}
+
+#[sqlx::test]
+async fn pending_cashback_blocks_closure(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let driver = app.create_driver_with_balance(75_000).await;
+    let station = app.create_station_with(&app.create_admin().await, json!({ "cashbackCentsPerLitre": 10 })).await;
+    driver.buy_diesel(&station, Settlement { litres_milli: 120_500, final_cents: 75_000 }).await;
+
+    assert_blockers(&driver, json!([{ "kind": "pending_cashback", "amountCents": 1_205 }])).await;
 }

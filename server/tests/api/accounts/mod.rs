@@ -1,6 +1,7 @@
 mod addresses;
 mod closure;
 mod identity_queue;
+mod inactive_accounts;
 mod notifications;
 mod onboarding;
 mod photos;

@@ -132,3 +132,15 @@ async fn stolen_phone_report_cancels_recovery_of_other_session(pool: PgPool) {
 
     assert!(app.create_analyst().await.list_pending_reviews().await.is_empty());
 }
+
+#[sqlx::test]
+async fn unused_approval_lapses_after_seven_days(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let driver = app.create_driver().await;
+    obtain_approved_recovery(&app, &driver).await;
+
+    app.advance_clock(SignedDuration::from_hours(7 * 24));
+
+    complete_recovery(&driver, NEW_PIN).await.assert_problem(409, "recovery_not_approved");
+    assert_eq!(request_recovery(&driver).await["status"], "pending");
+}

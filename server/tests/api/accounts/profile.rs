@@ -145,3 +145,18 @@ async fn export_holds_only_own_data(pool: PgPool) {
     assert_eq!(export["transactions"].as_array().unwrap().len(), 1);
     assert_eq!(export["transactions"][0]["amountCents"], 12_345);
 }
+
+#[sqlx::test]
+async fn export_includes_ticket_messages(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let driver = app.create_driver().await;
+    let transaction = app.credit_driver(&driver, 100).await;
+    for message in ["Não reconheço.", "Foi ontem."] {
+        driver.post("/tickets", json!({ "transactionId": transaction.id, "message": message })).await.assert_success();
+    }
+
+    let export = driver.post("/profile/export", json!({ "pin": PIN })).await.assert_success();
+
+    assert_eq!(export["tickets"][0]["description"], "Não reconheço.");
+    assert_eq!(export["tickets"][0]["messages"][0]["text"], "Foi ontem.");
+}

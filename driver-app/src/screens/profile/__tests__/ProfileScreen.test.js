@@ -47,7 +47,7 @@ test('retries personal data after an error', async () => {
 
   await user.press(retryButton);
 
-  expect(await screen.findByText('marta@example.com')).toBeOnTheScreen();
+  expect(await screen.findByText('020.596.505-93')).toBeOnTheScreen();
 });
 
 test('dials the configured support number', async () => {

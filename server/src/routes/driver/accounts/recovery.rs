@@ -41,7 +41,8 @@ async fn get_pin_recovery(
     State(state): State<AppState>,
     session: Session,
 ) -> Result<Json<PinRecovery>> {
-    pin_recovery::get_recovery(&mut *state.pool.acquire().await?, &session).await.map(Json)
+    let mut connection = state.pool.acquire().await?;
+    pin_recovery::get_recovery(&mut connection, &session, state.clock.now()).await.map(Json)
 }
 
 /// Set the new PIN of an approved recovery, and sign in
