@@ -1,4 +1,3 @@
-use serde_json::json;
 use sqlx::PgPool;
 
 use crate::support::app::TestApp;
