@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import BoldText from '../../components/BoldText';
 import ListItem from '../../components/ListItem';
-import { colors } from '../../theme/colors';
-import { radii } from '../../theme/layout';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { CURRENCY_PREFIX } from '../../utils/money';
 import { capitalise } from '../../utils/text';
@@ -23,21 +21,11 @@ export default function NotificationItem({ notification, serverTime }) {
     <ListItem
       icon={icon}
       tone={tone}
-      overline={time}
+      overline={<>{isNew && <BoldText color="accentText">Nova · </BoldText>}{time}</>}
       title={title}
       subtitle={body.replaceAll('R$ ', CURRENCY_PREFIX)}
-      trailing={isNew && <View role="img" aria-label="Nova" style={styles.unreadMark} />}
+      hasChevron={false}
       onPress={() => openSubject(navigation, notification)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  unreadMark: {
-    width: 10,
-    height: 10,
-    margin: 5,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentPressed,
-  },
-});

@@ -7,7 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 /** The categories whose push the driver can turn off. */
 export const OPTIONAL_CATEGORIES = {
-  fuel: { icon: Fuel, tone: 'accent', title: 'Abastecimento', subtitle: 'Pagamentos e reservas' },
+  fuel: { icon: Fuel, tone: 'accent', title: 'Diesel', subtitle: 'Pagamentos e reservas' },
   cashback: {
     icon: HandCoins,
     tone: 'success',

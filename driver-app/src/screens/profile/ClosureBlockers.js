@@ -7,6 +7,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
+import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { formatCents } from '../../utils/money';
 import NavigationItem from './NavigationItem';
 
@@ -49,12 +50,15 @@ const BLOCKERS = {
 const UNKNOWN_BLOCKER = { ...BLOCKERS.account_blocked, label: 'Outra pendência' };
 
 function BlockerItem({ kind, amountCents }) {
+  const { isLargeText } = useLayoutMetrics();
   const { label, ...itemProps } = BLOCKERS[kind] ?? UNKNOWN_BLOCKER;
   const Item = itemProps.routeName ? NavigationItem : ListItem;
   const texts = amountCents
     ? { overline: label, title: formatCents(amountCents) }
     : { title: label };
-  return <Item tone="warning" {...texts} {...itemProps} />;
+  // With large text, an amount needs the whole row.
+  const hasChevron = Boolean(itemProps.routeName) && !isLargeText;
+  return <Item tone="warning" hasChevron={hasChevron} {...texts} {...itemProps} />;
 }
 
 export default function ClosureBlockers({ blockers }) {

@@ -50,7 +50,7 @@ test('keeps a notification marked as new for the whole visit', async () => {
   await refreshData();
   await screen.findByText('Cashback na conta');
 
-  expect(screen.getAllByLabelText('Nova')).toHaveLength(2);
+  expect(screen.getAllByText('Nova ·')).toHaveLength(2);
 });
 
 test('opens the subject of a pressed notification', async () => {
