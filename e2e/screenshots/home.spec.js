@@ -13,7 +13,7 @@ function buildHistory(sample, serverTime) {
     ['fuel', 'out', 'Posto Serra Azul', '412,380 L', 255_263, 2],
     ['pix_in', 'in', sample.name, '', sample.amountCents, 24],
     ['bill', 'out', 'Seguro da carreta', '', 68_940, 26],
-    ['cashback', 'in', 'Cashback', 'Posto Tuiuiú', 3_048, 50],
+    ['cashback', 'in', 'Posto Tuiuiú', '', 3_048, 50],
   ];
   return rows.map(([type, direction, name, description, amountCents, ageHours]) => ({
     id: type,

@@ -2,7 +2,7 @@ import { test } from '../support/fixtures.js';
 import { enterVerificationCode, takePhoto } from '../support/signIn.js';
 
 const PHONE = '66990000142';
-const EMAIL = 'marta.oliveira.prado@example.com';
+const EMAIL = 'marta.prado@example.com';
 
 async function captureContactStep({ api, app }, { name, label, contact }) {
   await app.fillField(label, contact);

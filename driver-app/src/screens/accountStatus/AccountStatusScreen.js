@@ -33,7 +33,7 @@ const HEROES = {
     icon: CircleAlert,
     tone: 'danger',
     title: 'Cadastro não aprovado',
-    description: 'Dá para corrigir e enviar de novo agora mesmo.',
+    description: 'Dá para corrigir e enviar de novo.',
   },
   blocked: {
     icon: Lock,

@@ -16,7 +16,7 @@ export default function MonthCashback({ account }) {
         icon={HandCoins}
         tone="success"
         overline={`Cashback de ${formatMonthName(toCalendarDate(account.serverTime))}`}
-        title={formatAmount(account.monthCashbackCents ?? 0)}
+        title={formatAmount(account.monthCashbackCents)}
         titleVariant="figure"
         titleColor="success"
         onPress={() => navigation.navigate('Cashback')}

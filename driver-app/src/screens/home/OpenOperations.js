@@ -68,7 +68,7 @@ export default function OpenOperations({ account }) {
     : Boolean(account.openFuelReservationId);
   const operations = [
     ...attempts.map((attempt) => describeAttempt(attempt, formatAmount)),
-    ...(account.openFuelOrders ?? []).map(describeFuelOrder),
+    ...account.openFuelOrders.map(describeFuelOrder),
     ...(hasFuelCode ? [describeReservation(reservation, formatAmount)] : []),
   ];
 

@@ -6,6 +6,7 @@ import ListPanel from '../../components/ListPanel';
 import SectionHeader from '../../components/SectionHeader';
 import { usePreference } from '../../hooks/usePreference';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { formatRelativeDay, formatTime, toCalendarDate } from '../../utils/dates';
 import TransactionItem from '../transactions/TransactionItem';
 
@@ -18,12 +19,13 @@ export default function RecentTransactions({ transactions, isPixAvailable }) {
   const navigation = useNavigation();
   const serverTime = useServerTime();
   const [isBalanceHidden] = usePreference('isBalanceHidden');
+  const { isNarrow } = useLayoutMetrics();
   const isEmpty = transactions.length === 0;
 
   return (
     <>
       <SectionHeader
-        title="Últimas movimentações"
+        title={isNarrow ? 'Movimentações' : 'Últimas movimentações'}
         actionLabel={isEmpty ? undefined : 'Ver tudo'}
         onActionPress={() => navigation.navigate('Statement')}
       />

@@ -68,7 +68,7 @@ export default function ReviewStep({ header, draft, pin, onOpenStep }) {
   ) : (
     <>
       {wasSubmitPressed && !areTermsAccepted && (
-        <FieldError message="Marque que você aceita os termos." />
+        <FieldError message="Aceite os termos, no fim da página." />
       )}
       <UploadButton
         upload={upload}

@@ -10,10 +10,12 @@ import KeyValueList from '../../components/KeyValueList';
 import Panel from '../../components/Panel';
 import ScreenLayout from '../../components/ScreenLayout';
 import StatusHero from '../../components/StatusHero';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useServices } from '../../hooks/useServices';
 import { openAboveTabs } from '../../navigation/openAboveTabs';
 import { buildResultRoute } from '../../navigation/paymentDestinations';
+import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
 import { capitalise } from '../../utils/text';
@@ -58,46 +60,48 @@ function AttemptDetails({ attempt: { summary, requestedAt } }) {
   );
 }
 
-function UnknownOutcome({ attempt }) {
-  return (
-    <>
-      <StatusHero
-        icon={Hourglass}
-        title="Processando"
-        description="A conexão caiu antes de a resposta chegar. Conferimos assim que ela voltar."
-      />
-      <AttemptDetails attempt={attempt} />
-      <AlertBanner
-        icon={ShieldCheck}
-        title="Não precisa enviar de novo."
-        message="Este pagamento nunca sai duas vezes da sua conta."
-      />
-    </>
-  );
+function describeOutcome({ status, refusalTitle }) {
+  if (status === 'failed') {
+    return {
+      hero: {
+        icon: CircleX,
+        tone: 'danger',
+        title: 'Pagamento não realizado',
+        description: refusalTitle ?? 'O pedido não foi concluído e já está cancelado.',
+      },
+      advice: { title: 'Nada saiu da sua conta.', message: 'Se ainda quiser pagar, pode fazer de novo.' },
+    };
+  }
+  return {
+    hero: {
+      icon: Hourglass,
+      title: 'Processando',
+      description: 'A conexão caiu antes de a resposta chegar. Conferimos assim que ela voltar.',
+    },
+    advice: { title: 'Não precisa enviar de novo.', message: 'Este pagamento nunca sai duas vezes.' },
+  };
 }
 
-function FailedOutcome({ attempt }) {
+function Outcome({ attempt }) {
+  const { hero, advice } = describeOutcome(attempt);
+  useAnnouncement(hero.title);
+  const { isShort, isLargeText } = useLayoutMetrics();
+  // The advice is what prevents a second payment, so it must not be the part that scrolls away.
+  const isAdviceFirst = isShort || isLargeText;
+  const adviceBanner = <AlertBanner icon={ShieldCheck} {...advice} />;
+
   return (
     <>
-      <StatusHero
-        icon={CircleX}
-        tone="danger"
-        title="Pagamento não realizado"
-        description={attempt.refusalTitle ?? 'O pedido não foi concluído e já está cancelado.'}
-      />
+      <StatusHero {...hero} />
+      {isAdviceFirst && adviceBanner}
       <AttemptDetails attempt={attempt} />
-      <AlertBanner
-        icon={ShieldCheck}
-        title="Nada saiu da sua conta."
-        message="Se ainda quiser pagar, pode fazer de novo."
-      />
+      {!isAdviceFirst && adviceBanner}
     </>
   );
 }
 
 export default function PaymentStatusScreen({ navigation, route }) {
   const attempt = useAttempt(navigation, route.params.idempotencyKey);
-  const Outcome = attempt?.status === 'failed' ? FailedOutcome : UnknownOutcome;
   const openHome = () => navigation.popTo('Tabs', { screen: 'Home' });
 
   return (

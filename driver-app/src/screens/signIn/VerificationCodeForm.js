@@ -95,6 +95,5 @@ export default function VerificationCodeForm({ contact, verifyCode, resendCode }
 }
 
 const styles = StyleSheet.create({
-  // Continues the `PageHeading` above it.
-  description: { marginTop: -10, marginBottom: spacing.sm },
+  description: { marginBottom: spacing.sm },
 });

@@ -35,7 +35,7 @@ function WelcomeScene({ hasNotice }) {
   const { isShort, isLargeText } = useLayoutMetrics();
   const contentHeight = TEXT_AND_BUTTONS_HEIGHT + (hasNotice ? NOTICE_HEIGHT : 0);
   const freeHeight = useWindowDimensions().height - useSafeAreaInsets().bottom - contentHeight;
-  const size = isShort || isLargeText ? { height: 170, truckScale: 0.55 } : { height: freeHeight };
+  const size = isShort || isLargeText ? { height: 150, truckScale: 0.5 } : { height: freeHeight };
 
   return (
     <RoadScene period="dusk" {...size}>
