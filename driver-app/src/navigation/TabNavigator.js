@@ -9,7 +9,7 @@ import { TABS } from './tabs';
 
 const Tab = createBottomTabNavigator();
 
-const tabRoutes = Object.keys(TABS).map(findTabRoute).filter(Boolean);
+const tabRoutes = Object.keys(TABS).map(findTabRoute);
 
 export default function TabNavigator() {
   useRecentReceiptsSync();
