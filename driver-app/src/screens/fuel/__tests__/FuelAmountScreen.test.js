@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
 import { buildFuelOrder, buildPump, TRUCK } from '../../../../test-support/fuelFixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem } from '../../../../test-support/stubServer';
 
@@ -24,8 +25,8 @@ async function renderFuelAmount({ station, truck = TRUCK, account } = {}) {
 }
 
 async function authorisePreset(user, presetLabel) {
-  await user.press(getButton(presetLabel));
-  await user.press(getButton('Liberar bomba'));
+  await pressButton(user, presetLabel);
+  await pressButton(user, 'Liberar bomba');
   await enterPin(user, '481629');
 }
 
@@ -50,7 +51,7 @@ test('estimates the litres and the cashback', async () => {
     station: { dieselS10Cents: 625, cashbackCentsPerLitre: 10 },
   });
 
-  await user.press(getButton('R$ 2.000'));
+  await pressButton(user, 'R$ 2.000');
 
   expect(screen.getByText('Cerca de 320 L · até R$ 32,00 de volta')).toBeOnTheScreen();
 });
@@ -61,7 +62,7 @@ test('"Completar" enters the price of a full tank', async () => {
     truck: { ...TRUCK, tankLitres: 600 },
   });
 
-  await user.press(getButton('Completar'));
+  await pressButton(user, 'Completar');
 
   expect(screen.getByText('R$ 3.714,00')).toBeOnTheScreen();
 });
@@ -69,7 +70,7 @@ test('"Completar" enters the price of a full tank', async () => {
 test('"Completar" is capped at the available balance', async () => {
   const { user } = await renderFuelAmount({ account: { availableCents: 91_250 } });
 
-  await user.press(getButton('Completar'));
+  await pressButton(user, 'Completar');
 
   expect(screen.getByText('R$ 912,50')).toBeOnTheScreen();
 });
@@ -77,8 +78,8 @@ test('"Completar" is capped at the available balance', async () => {
 test('"Completar" leads to the truck form when no truck is registered', async () => {
   const { user, getCurrentRoute } = await renderFuelAmount({ truck: null });
 
-  await user.press(getButton('Completar'));
-  await user.press(getButton('Cadastrar caminhão'));
+  await pressButton(user, 'Completar');
+  await pressButton(user, 'Cadastrar caminhão');
 
   expect(getCurrentRoute().name).toBe('Truck');
 });
@@ -86,7 +87,7 @@ test('"Completar" leads to the truck form when no truck is registered', async ()
 test('refuses an amount above the available balance before the PIN', async () => {
   const { user } = await renderFuelAmount({ account: { availableCents: 99_999 } });
 
-  await user.press(getButton('R$ 1.000'));
+  await pressButton(user, 'R$ 1.000');
 
   expect(screen.getByText('Saldo insuficiente')).toBeOnTheScreen();
   expect(getButton('Liberar bomba')).toBeDisabled();
@@ -98,7 +99,7 @@ test.each([
 ])('cannot authorise while %s', async (_condition, options) => {
   const { user } = await renderFuelAmount(options);
 
-  await user.press(getButton('R$ 1.000'));
+  await pressButton(user, 'R$ 1.000');
 
   expect(getButton('Liberar bomba')).toBeDisabled();
 });

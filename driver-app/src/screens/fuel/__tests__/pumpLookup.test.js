@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { fillField } from '../../../../test-support/fillField';
 import { buildPump, TRUCK } from '../../../../test-support/fuelFixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem, NETWORK_ERROR } from '../../../../test-support/stubServer';
 
@@ -17,8 +19,8 @@ async function scanFrames(device, texts) {
 }
 
 async function submitTypedCode(user, text) {
-  await user.paste(screen.getByLabelText('Código da bomba'), text);
-  await user.press(screen.getByRole('button', { name: 'Continuar' }));
+  await fillField(user, 'Código da bomba', text);
+  await pressButton(user, 'Continuar');
 }
 
 test('looks a pump up once when the camera reports it on several frames', async () => {
@@ -56,7 +58,7 @@ test('takes a typed code with separators when the camera is blocked', async () =
     preset: { permissions: { camera: 'blocked' } },
   });
 
-  await user.press(screen.getByRole('button', { name: 'Digitar o código' }));
+  await pressButton(user, 'Digitar o código');
   await submitTypedCode(user, ' 1234-5674 ');
   await screen.findByRole('heading', { name: 'Bomba 4' });
 

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
 import { buildFuelOrder, buildReservation, TRUCK } from '../../../../test-support/fuelFixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 
 const RESERVATION_ROUTE = 'GET /fuel/reservations/:id';
@@ -27,7 +28,7 @@ test('reserves the chosen amount with the PIN', async () => {
   });
 
   for (const name of ['Reservar um valor', 'R$ 3.000', 'Gerar código']) {
-    await user.press(screen.getByRole('button', { name }));
+    await pressButton(user, name);
   }
   await enterPin(user, '481629');
   await screen.findByText('4821 7930 5561');
@@ -78,8 +79,8 @@ test('cancelling deletes the code from the secure store', async () => {
     return cancelledReservation;
   });
 
-  await user.press(screen.getByRole('button', { name: 'Cancelar código' }));
-  await user.press(screen.getByRole('button', { name: 'Sim, cancelar' }));
+  await pressButton(user, 'Cancelar código');
+  await pressButton(user, 'Sim, cancelar');
   await screen.findByText('Código cancelado');
 
   expect(readStorage(device.secureStorage)).not.toContain('482179305561');

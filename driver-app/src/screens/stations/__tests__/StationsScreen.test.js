@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStation, TRUCK } from '../../../../test-support/fuelFixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem } from '../../../../test-support/stubServer';
 
@@ -108,7 +109,7 @@ test('searches by text when location is blocked', async () => {
 test('lists stations once location is granted', async () => {
   const { user } = await renderStations({ preset: { permissions: { location: 'undetermined' } } });
 
-  await user.press(await screen.findByRole('button', { name: 'Permitir localização' }));
+  await pressButton(user, 'Permitir localização');
 
   expect(await findStationNames()).toEqual(['Posto Serra Azul']);
 });
@@ -129,7 +130,7 @@ test('opens a station in the maps app', async () => {
   const { user, device } = await renderStations();
 
   await user.press(await screen.findByText('Posto Serra Azul'));
-  await user.press(screen.getByRole('button', { name: 'Abrir no mapa' }));
+  await pressButton(user, 'Abrir no mapa');
 
   expect(device.controls.state.openedMaps).toEqual([
     { lat: -16.4704, lng: -54.6372, label: 'Posto Serra Azul' },

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { fillField } from '../../../../test-support/fillField';
 import { TRUCK } from '../../../../test-support/fuelFixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem } from '../../../../test-support/stubServer';
 
@@ -19,9 +21,9 @@ async function renderTruck({ truck = null, saveResponse = TRUCK } = {}) {
 }
 
 async function submitTruck(user, { tank, plate = '' }) {
-  await user.paste(screen.getByLabelText(TANK_LABEL), tank);
-  await user.paste(screen.getByLabelText('Placa (opcional)'), plate);
-  await user.press(screen.getByRole('button', { name: 'Salvar' }));
+  await fillField(user, TANK_LABEL, tank);
+  await fillField(user, 'Placa (opcional)', plate);
+  await pressButton(user, 'Salvar');
 }
 
 test('saves a plate and a tank size as people write them', async () => {
@@ -64,8 +66,8 @@ test('keeps the typed values when the save fails', async () => {
 test('asks before discarding changes', async () => {
   const { user } = await renderTruck();
 
-  await user.paste(screen.getByLabelText(TANK_LABEL), '600');
-  await user.press(screen.getByRole('button', { name: 'Voltar' }));
+  await fillField(user, TANK_LABEL, '600');
+  await pressButton(user, 'Voltar');
 
   expect(screen.getByRole('heading', { name: 'Sair sem salvar?' })).toBeOnTheScreen();
 });
@@ -73,8 +75,8 @@ test('asks before discarding changes', async () => {
 test('removes the truck after a confirmation', async () => {
   const { user, server } = await renderTruck({ truck: TRUCK });
 
-  await user.press(screen.getByRole('button', { name: 'Remover caminhão' }));
-  await user.press(screen.getByRole('button', { name: 'Sim, remover' }));
+  await pressButton(user, 'Remover caminhão');
+  await pressButton(user, 'Sim, remover');
   await screen.findByText('Caminhão removido.');
 
   expect(server.getRequests('DELETE /truck')).toHaveLength(1);

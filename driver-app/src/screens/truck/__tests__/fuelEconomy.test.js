@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField } from '../../../../test-support/fillField';
 import { buildFillUp } from '../../../../test-support/fuelFixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem } from '../../../../test-support/stubServer';
 
@@ -33,8 +35,8 @@ function renderEconomy(overrides) {
 
 async function submitReading(user, text) {
   await user.press(await screen.findByText('Anotar km'));
-  await user.paste(await screen.findByLabelText('Km no painel'), text);
-  await user.press(screen.getByRole('button', { name: 'Salvar' }));
+  await fillField(user, 'Km no painel', text);
+  await pressButton(user, 'Salvar');
 }
 
 test('shows the average and the cost of a kilometre', async () => {
@@ -86,7 +88,7 @@ test('resends a questioned reading once the driver confirms it', async () => {
   await screen.findByText('Menor que a anterior');
 
   server.setResponse(SAVE_ROUTE, buildFillUp());
-  await user.press(screen.getByRole('button', { name: 'Sim, está certo' }));
+  await pressButton(user, 'Sim, está certo');
   await screen.findByText('Quilometragem salva.');
 
   expect(server.getRequests(SAVE_ROUTE)[1].body).toMatchObject({
