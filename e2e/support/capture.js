@@ -11,7 +11,7 @@ export const PHONE_VIEWPORTS = [
 ];
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 
-const MAX_UNROLLED_HEIGHT = 2000;
+const MAX_VIEWPORT_HEIGHT = 2000;
 const FAILING_IMPACTS = ['serious', 'critical'];
 
 /** Returns `screenshots/<project>/<spec>/<name>.<suffix>.png`. */
@@ -43,6 +43,12 @@ function measureOverflow(page) {
   });
 }
 
+async function expandViewport(page) {
+  const { width, height } = page.viewportSize();
+  const contentHeight = height + (await measureOverflow(page));
+  await resizeViewport(page, { width, height: Math.min(contentHeight, MAX_VIEWPORT_HEIGHT) });
+}
+
 async function checkAccessibility(page, name, disabledRules = []) {
   // Legacy mode runs in the page itself, which saves opening a second page for each check.
   const { violations } = await new AxeBuilder({ page })
@@ -68,10 +74,10 @@ export async function capturePhoneScreen(page, name) {
     await page.screenshot({ path: getOutputPath(name, viewport.width) });
   }
 
-  const overflow = await measureOverflow(page);
-  if (overflow > 0) {
-    const { width, height } = page.viewportSize();
-    await resizeViewport(page, { width, height: Math.min(height + overflow, MAX_UNROLLED_HEIGHT) });
+  if ((await measureOverflow(page)) > 0) {
+    await expandViewport(page);
+    // A taller viewport switches off the compact layout, so the content can grow again.
+    await expandViewport(page);
     await page.screenshot({ path: getOutputPath(name, 'full') });
   }
   await resizeViewport(page, PHONE_VIEWPORTS[0]);

@@ -44,6 +44,7 @@ export default function AlertBanner({
             <Button
               variant="text"
               label={actionLabel}
+              labelAlign="left"
               onPress={onActionPress}
               style={styles.action}
             />

@@ -11,6 +11,32 @@ import Panel from './Panel';
 
 const MAX_ENTRY_CENTS = 999_999_999;
 
+function CentredDetail({ text }) {
+  if (!text) return null;
+  return (
+    <AppText variant="detail" align="center">
+      {text}
+    </AppText>
+  );
+}
+
+function PresetChips({ presets, isDisabled, onChange }) {
+  if (presets.length === 0) return null;
+  return (
+    <View style={styles.presets}>
+      {presets.map((preset) => (
+        <Chip
+          key={preset.label}
+          label={preset.label}
+          isDisabled={isDisabled}
+          onPress={preset.onPress ?? (() => onChange(preset.cents))}
+          style={styles.preset}
+        />
+      ))}
+    </View>
+  );
+}
+
 /** An amount with its presets and number pad. Digits enter from the right, centavos first. */
 export default function AmountEntry({
   label,
@@ -23,13 +49,19 @@ export default function AmountEntry({
   note,
   isDisabled = false,
 }) {
-  const { isShort } = useLayoutMetrics();
+  const { isShort, isLargeText } = useLayoutMetrics();
+  const isCompact = isShort || isLargeText;
 
   function appendDigits(digits) {
     const nextCents = Number(`${cents}${digits}`);
     if (nextCents <= MAX_ENTRY_CENTS) onChange(nextCents);
   }
 
+  const captionText = <CentredDetail text={caption} />;
+  const tagView = tag && !error ? <View style={styles.tag}>{tag}</View> : null;
+  const presetChips = <PresetChips presets={presets} isDisabled={isDisabled} onChange={onChange} />;
+
+  // Where height is scarce, secondary parts move under the pad, which stays in view with the amount.
   return (
     <View style={[styles.entry, isShort && styles.shortEntry]}>
       <Panel style={[styles.panel, isShort && styles.shortPanel]}>
@@ -42,32 +74,12 @@ export default function AmountEntry({
           color={cents === 0 ? 'inputBorder' : 'text'}
           align="center"
         />
-        {caption ? (
-          <AppText variant="detail" align="center">
-            {caption}
-          </AppText>
-        ) : null}
+        {!isLargeText && captionText}
         <FieldError message={error} />
-        {tag && !error ? <View style={styles.tag}>{tag}</View> : null}
+        {!isCompact && tagView}
       </Panel>
-      {presets.length > 0 && (
-        <View style={styles.presets}>
-          {presets.map((preset) => (
-            <Chip
-              key={preset.label}
-              label={preset.label}
-              isDisabled={isDisabled}
-              onPress={preset.onPress ?? (() => onChange(preset.cents))}
-              style={styles.preset}
-            />
-          ))}
-        </View>
-      )}
-      {note && !isShort ? (
-        <AppText variant="detail" align="center">
-          {note}
-        </AppText>
-      ) : null}
+      {!isLargeText && presetChips}
+      {!isCompact && <CentredDetail text={note} />}
       <View style={styles.numberPad}>
         <NumberPad
           hasDoubleZero
@@ -76,11 +88,10 @@ export default function AmountEntry({
           onDeletePress={() => onChange(Math.floor(cents / 10))}
         />
       </View>
-      {note && isShort ? (
-        <AppText variant="detail" align="center">
-          {note}
-        </AppText>
-      ) : null}
+      {isLargeText && presetChips}
+      {isLargeText && captionText}
+      {isCompact && tagView}
+      {isCompact && <CentredDetail text={note} />}
     </View>
   );
 }
@@ -90,7 +101,7 @@ const styles = StyleSheet.create({
   shortEntry: { gap: spacing.sm },
   panel: { alignItems: 'center', gap: 6, paddingVertical: spacing.gutter },
   shortPanel: { gap: spacing.xxs, paddingVertical: spacing.sm, paddingHorizontal: spacing.sm },
-  tag: { maxWidth: '100%' },
+  tag: { alignSelf: 'center', maxWidth: '100%' },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   preset: { flexGrow: 1, paddingHorizontal: spacing.sm },
   numberPad: { marginTop: 'auto' },

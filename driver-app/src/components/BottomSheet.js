@@ -29,7 +29,7 @@ function SheetSurface({ title, subtitle, footer, onClose, children }) {
   return (
     <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, position]}>
       <View style={styles.header}>
-        <AppText variant="figure" role="heading" style={styles.title}>
+        <AppText variant="figure" role="heading" numberOfLines={3} style={styles.title}>
           {title}
         </AppText>
         <IconButton icon={X} label="Fechar" onPress={onClose} />

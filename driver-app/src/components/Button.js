@@ -3,6 +3,7 @@ import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { colors } from '../theme/colors';
 import { radii, shadows, sizes, spacing } from '../theme/layout';
 import { useSurfaceColors } from '../theme/surface';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import AppText from './AppText';
 
 function getAppearance(variant, isDisabled, surfaceColors) {
@@ -35,6 +36,7 @@ export default function Button({
   variant = 'primary',
   icon: Icon,
   trailingIcon: TrailingIcon,
+  labelAlign = 'center',
   isLoading = false,
   isDisabled = false,
   style,
@@ -48,6 +50,9 @@ export default function Button({
     frame,
   } = getAppearance(variant, isDisabled, surfaceColors);
   const isTextOnly = variant === 'text';
+  // Large text needs the width that the icons and the padding would take.
+  const { isLargeText } = useLayoutMetrics();
+  const showsIcons = !isLoading && !isLargeText;
 
   return (
     <Pressable
@@ -58,6 +63,7 @@ export default function Button({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
+        isLargeText && styles.largeText,
         isTextOnly && styles.textOnly,
         frame,
         { backgroundColor: pressed ? pressedFill : fill },
@@ -66,11 +72,11 @@ export default function Button({
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={content} />}
-      {Icon && !isLoading && <Icon size={22} color={content} style={styles.icon} />}
-      <AppText variant={isTextOnly ? 'value' : 'button'} align="center" style={{ color: content }}>
+      {Icon && showsIcons && <Icon size={22} color={content} style={styles.icon} />}
+      <AppText variant={isTextOnly ? 'value' : 'button'} align={labelAlign} style={{ color: content }}>
         {label}
       </AppText>
-      {TrailingIcon && !isLoading && <TrailingIcon size={22} color={content} style={styles.icon} />}
+      {TrailingIcon && showsIcons && <TrailingIcon size={22} color={content} style={styles.icon} />}
     </Pressable>
   );
 }
@@ -86,6 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  largeText: { paddingHorizontal: spacing.md },
   textOnly: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
   icon: { flexShrink: 0 },
 });

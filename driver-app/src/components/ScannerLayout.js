@@ -86,9 +86,13 @@ export default function ScannerLayout({
       {isCameraActive && (
         <View style={styles.viewfinder}>
           <ScannerFrame shape={frame} isBusy={isBusy} />
-          <AppText variant="barTitle" align="center" style={styles.instruction}>
-            {instruction}
-          </AppText>
+          {error ? (
+            <AlertBanner tone="danger" message={error} />
+          ) : (
+            <AppText variant="barTitle" align="center" style={styles.instruction}>
+              {instruction}
+            </AppText>
+          )}
         </View>
       )}
       {status && status !== 'granted' && (
@@ -106,7 +110,7 @@ export default function ScannerLayout({
           onRetry={() => setHasCameraFailed(false)}
         />
       )}
-      {error ? <AlertBanner tone="danger" message={error} /> : null}
+      {error && !isCameraActive ? <AlertBanner tone="danger" message={error} /> : null}
     </ScreenLayout>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { InverseSurfaceContext } from '../theme/surface';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import LightStatusBar from './LightStatusBar';
 import ScreenHeader from './ScreenHeader';
 
@@ -32,6 +33,7 @@ export default function ScreenLayout({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const { isShort } = useLayoutMetrics();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaPadding = {
     paddingTop: hero ? 0 : insets.top,
@@ -80,7 +82,7 @@ export default function ScreenLayout({
           ) : (
             <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View> : null}
         </KeyboardAvoidingView>
       </View>
     </InverseSurfaceContext>
@@ -101,4 +103,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  shortFooter: { gap: spacing.sm, paddingTop: 6, paddingBottom: spacing.sm },
 });

@@ -52,6 +52,7 @@ const maxFontScales = {
   heading: 1.7,
   barTitle: 1.6,
   button: 1.6,
+  input: 1.7,
   tab: 1.1,
   codeLarge: 1.3,
 };

@@ -45,7 +45,7 @@ export default function FuelAmountScreen({ navigation, route }) {
   const payment = usePayment({
     summary: {
       label: 'Reserva para',
-      recipient: `${station.name}, bomba ${pumpNumber}`,
+      recipient: `${station.name}, ${station.city}, bomba ${pumpNumber}`,
       amountCents: maxCents,
     },
     request: (api, { pin, idempotencyKey }) =>

@@ -12,6 +12,7 @@ import ScreenLayout from '../../components/ScreenLayout';
 import StatusHero from '../../components/StatusHero';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useDevice } from '../../hooks/useDevice';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServerTime } from '../../hooks/useServerTime';
 import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { colors } from '../../theme/colors';
@@ -60,6 +61,7 @@ function ConfirmationNumber({ value }) {
 /** A whole screen for an `authorised` or `dispensing` order. */
 export default function OpenFuelOrder({ order, updatedAt, onDeadline }) {
   const storeOrder = useStoreFuelOrder();
+  const pullToRefresh = usePullToRefresh();
   const serverTime = useServerTime(COUNTDOWN_INTERVAL_MS);
   const phase = getPhase(order, serverTime);
   const { hero, note } = PHASES[phase];
@@ -84,13 +86,15 @@ export default function OpenFuelOrder({ order, updatedAt, onDeadline }) {
   );
 
   return (
-    <ScreenLayout isInverse leading="close" footer={isAuthorised && cancelButton}>
+    <ScreenLayout isInverse leading="close" footer={isAuthorised && cancelButton} {...pullToRefresh}>
       <ReadOnlyBanner updatedAt={updatedAt} />
       <StatusHero
         {...hero}
         titleVariant="display"
-        description={isAuthorised ? `Pode abastecer no ${order.station.name}` : order.station.name}
       >
+        <AppText color="textSecondary" align="center" numberOfLines={3}>
+          {isAuthorised ? `Pode abastecer no ${order.station.name}` : order.station.name}
+        </AppText>
         {isAuthorised && <ConfirmationNumber value={order.confirmationNumber} />}
       </StatusHero>
       <PumpSummary order={order} />

@@ -5,16 +5,19 @@ import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import PermissionPrompt from '../../components/PermissionPrompt';
 import QueryFallback from '../../components/QueryFallback';
+import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import LocationSkeleton from './LocationSkeleton';
 
 function PositionPlaceholder({ geolocation, permissionReason }) {
+  const { isShort } = useLayoutMetrics();
   if (geolocation.isPermissionMissing) {
     return (
       <PermissionPrompt
         permission="location"
         status={geolocation.permission.status}
-        reason={`${permissionReason} Sem ela, busque por cidade ou rodovia.`}
+        reason={`Sem ela, busque por cidade ou rodovia. ${permissionReason}`}
         actionVariant="secondary"
+        isCompact={isShort}
         onRequest={geolocation.permission.request}
       />
     );

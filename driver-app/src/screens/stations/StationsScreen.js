@@ -70,7 +70,7 @@ export default function StationsScreen({ navigation }) {
         introduction={<RestrictionBanner restriction={restriction} />}
         filters={filters}
         emptyTitle="Nenhum posto encontrado"
-        permissionReason="Ela mostra os postos mais perto de você."
+        permissionReason="Com ela, você vê os postos mais perto."
         renderLocation={(station) => (
           <StationCard
             station={station}
