@@ -75,7 +75,7 @@ test('transfer', async ({ app, driver, sample, isStress }) => {
   await app.expectText('Digite sua senha');
   await app.capture('confirm-pin');
 
-  const title = 'Já faz um tempo que você buscou quem vai receber. Confira os dados de novo.';
+  const title = 'Esta consulta venceu. Confira os dados de novo.';
   await app.failRequests('POST /pix/send', { status: 404, code: 'lookup_not_found', title });
   await app.enterPin(driver.pin);
   await app.expectText(title);

@@ -16,9 +16,14 @@ test('receive', async ({ app, api, driver, sample }) => {
   await app.capture('receive-no-keys');
 
   await app.pressButton('Cadastrar chave');
-  await app.page.getByRole('radio', { name: 'Celular' }).click();
+  await app.expectText('Seu CPF');
+  await app.capture('new-key-cpf');
+  await app.selectTab('Aleatória');
+  await app.capture('new-key-random');
+  await app.selectTab('Celular');
   await app.capture('new-key');
-  await app.pressButton('Aceitar e cadastrar');
+  await app.pressButton('Voltar');
+  await driver.client.post('/pix/keys', { keyType: 'phone' });
   await app.expectText('Avisamos aqui');
   await app.capture('receive');
 
@@ -61,7 +66,7 @@ test('keys', async ({ app, driver }) => {
   await app.pressButton('Aceitar e cadastrar');
   await app.expectText('Confirme que é seu');
   await app.capture('new-key-code');
-  await app.pressButton('Fechar');
+  await app.pressButton('Voltar');
 
   const title =
     'Esta chave está na sua conta em outro banco. Exclua a chave lá e cadastre aqui de novo.';

@@ -2,11 +2,13 @@
 
 use jiff::Timestamp;
 
-use super::directory::resolve_key;
+use super::bank_accounts::resolve_account;
+use super::directory::{require_token, resolve_key};
 use super::lookups::LookupContext;
 use crate::domain::formats::br_code::{BrCode, BrCodeKind};
 use crate::domain::formats::pix_key::PixKey;
 use crate::domain::formats::text::clean_single_line;
+use crate::domain::pix::lookup_bucket::LookupBucket;
 use crate::error::{Refusal, Result};
 use crate::gateway::pix::{Charge, ChargeLookup, ChargeStatus, look_up_charge};
 use crate::schemas::pix::destination::{CodeTerms, Destination};
@@ -57,6 +59,7 @@ pub(super) async fn resolve_code(context: &LookupContext<'_>, code: BrCode) -> R
 
 async fn resolve_charge(context: &LookupContext<'_>, location: &str) -> Result<Destination> {
     let LookupContext { state, origin, .. } = context;
+    require_token(context, &mut *state.pool.acquire().await?, LookupBucket::Identifier).await?;
     let Some(charge) = look_up_charge(&state.gateway, &ChargeLookup { location, origin }).await?
     else {
         return Err(CHARGE_UNAVAILABLE.with_detail("the location has no charge").into());
@@ -71,7 +74,7 @@ async fn resolve_charge(context: &LookupContext<'_>, location: &str) -> Result<D
             description: charge.description.as_deref().map(clean_single_line),
             ..CodeTerms::default()
         },
-        ..Destination::new(charge.recipient, None)
+        ..resolve_account(context, charge.recipient).await?
     })
 }
 

@@ -7,7 +7,7 @@ use super::lookups::LookupContext;
 use crate::db;
 use crate::db::pix::lookup_buckets::{acquire_token, add_tokens};
 use crate::domain::formats::pix_key::PixKey;
-use crate::domain::pix::lookup_bucket::{LOOKUP_COST, MISS_COST};
+use crate::domain::pix::lookup_bucket::{LOOKUP_COST, LookupBucket, MISS_COST};
 use crate::error::{Problem, Refusal, Result};
 use crate::gateway::pix::{KeyLookup, look_up_key};
 use crate::schemas::pix::destination::Destination;
@@ -22,7 +22,7 @@ const OWN_ACCOUNT: Refusal =
 
 pub(super) async fn resolve_key(context: &LookupContext<'_>, key: &PixKey) -> Result<Destination> {
     let mut connection = context.state.pool.acquire().await?;
-    require_token(context, &mut connection, key).await?;
+    require_token(context, &mut connection, key.key_type().into()).await?;
     let destination = match db::pix::keys::find_owner_id(&mut connection, key.as_str()).await? {
         Some(owner_id) => resolve_internal_account(context, &mut connection, owner_id).await?,
         None => {
@@ -62,12 +62,12 @@ async fn resolve_external_key(context: &LookupContext<'_>, key: &PixKey) -> Resu
     Err(KEY_NOT_FOUND.with_detail("the directory has no such key").into())
 }
 
-async fn require_token(
+pub(super) async fn require_token(
     context: &LookupContext<'_>,
     connection: &mut PgConnection,
-    key: &PixKey,
+    bucket: LookupBucket,
 ) -> Result<()> {
-    let (bucket, current_time) = (key.key_type().into(), context.state.clock.now());
+    let current_time = context.state.clock.now();
     let Some(retry_at) =
         acquire_token(connection, context.account_id, bucket, current_time).await?
     else {

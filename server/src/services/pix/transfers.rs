@@ -23,7 +23,7 @@ use crate::state::AppState;
 const LOOKUP_NOT_FOUND: Refusal = Refusal::new(
     404,
     "lookup_not_found",
-    "Já faz um tempo que você buscou quem vai receber. Confira os dados de novo.",
+    "Esta consulta venceu. Confira os dados de novo.",
 );
 const RECIPIENT_UNAVAILABLE: Refusal =
     Refusal::new(422, "recipient_unavailable", "A conta de destino não pode receber Pix agora.");

@@ -122,6 +122,19 @@ async fn editable_charge_accepts_another_amount(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn dynamic_codes_are_rate_limited(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    mock_charge(&app, "status", json!("active")).await;
+    let driver = app.create_driver().await;
+
+    for _ in 0..100 {
+        look_up_code(&driver, DYNAMIC_CODE).await.assert_success();
+    }
+
+    look_up_code(&driver, DYNAMIC_CODE).await.assert_problem(429, "rate_limited");
+}
+
+#[sqlx::test]
 async fn each_unpayable_charge_names_its_cause(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver().await;

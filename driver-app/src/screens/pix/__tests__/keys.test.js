@@ -27,7 +27,7 @@ test('the consent for a phone key says what others can learn', async () => {
   const { user } = await renderKeys([]);
   await pressButton(user, 'Cadastrar chave');
 
-  await user.press(await screen.findByRole('radio', { name: 'Celular' }));
+  await user.press(await screen.findByRole('tab', { name: 'Celular' }));
 
   expect(screen.getByText(/nome completo, parte do seu CPF.*é uma chave Pix/)).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ test('a new contact is registered after its code', async () => {
     'POST /contacts/verify': null,
   });
   await pressButton(user, 'Cadastrar chave');
-  await user.press(await screen.findByRole('radio', { name: 'E-mail' }));
+  await user.press(await screen.findByRole('tab', { name: 'E-mail' }));
   await fillField(user, 'E-mail', 'frete@example.com');
   await pressButton(user, 'Aceitar e cadastrar');
   await screen.findByText('Confirme que é seu');

@@ -14,7 +14,7 @@ import NewKeyButton from './NewKeyButton';
 import NoKeysLayout from './NoKeysLayout';
 import { usePixKeys } from './usePixKeys';
 
-const TITLE = 'Minhas chaves Pix';
+const TITLE = 'Chaves Pix';
 const MAX_KEY_COUNT = 5;
 
 export default function PixKeysScreen({ navigation }) {
@@ -26,17 +26,7 @@ export default function PixKeysScreen({ navigation }) {
 
   const selectedKey = keys.find(({ id }) => id === selectedKeyId);
   const isAtLimit = keys.length >= MAX_KEY_COUNT;
-  const footer = (
-    <>
-      <NewKeyButton isDisabled={isAtLimit} />
-      <Button
-        variant="secondary"
-        icon={QrCode}
-        label="Mostrar meu QR"
-        onPress={() => navigation.navigate('PixReceive', undefined, { pop: true, merge: true })}
-      />
-    </>
-  );
+  const footer = <NewKeyButton isDisabled={isAtLimit} />;
 
   return (
     <ScreenLayout title={TITLE} footer={footer} {...refreshProps}>
@@ -49,6 +39,12 @@ export default function PixKeysScreen({ navigation }) {
       <AppText variant="detail">
         {keys.length} de {MAX_KEY_COUNT} chaves.{isAtLimit && ' Exclua uma para cadastrar outra.'}
       </AppText>
+      <Button
+        variant="secondary"
+        icon={QrCode}
+        label="Mostrar meu QR"
+        onPress={() => navigation.navigate('PixReceive', undefined, { pop: true, merge: true })}
+      />
       <AccountDetails />
       {selectedKey && <KeySheet pixKey={selectedKey} onClose={() => setSelectedKeyId(null)} />}
     </ScreenLayout>

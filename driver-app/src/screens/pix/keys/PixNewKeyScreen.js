@@ -1,12 +1,16 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import Eye from 'lucide-react-native/icons/eye';
 
 import AlertBanner from '../../../components/AlertBanner';
-import BottomSheet from '../../../components/BottomSheet';
 import Button from '../../../components/Button';
-import OptionCards from '../../../components/OptionCards';
+import ListItem from '../../../components/ListItem';
+import ListPanel from '../../../components/ListPanel';
+import PageHeading from '../../../components/PageHeading';
 import QueryFallback from '../../../components/QueryFallback';
 import ScreenLayout from '../../../components/ScreenLayout';
+import SegmentedControl from '../../../components/SegmentedControl';
+import TextField from '../../../components/TextField';
 import { useProfile } from '../../../hooks/useProfile';
 import { maskCpf } from '../../../utils/masks';
 import ContactField from '../../signIn/ContactField';
@@ -20,48 +24,64 @@ const CONSENT_TEXT =
   'Quem usar esta chave vê seu nome completo, parte do seu CPF e que sua conta é do Trecho.';
 const CONTACT_CONSENT_TEXT = 'Outras pessoas também podem saber que este contato é uma chave Pix.';
 
-function buildOptions(profile, keys) {
-  const descriptions = { cpf: maskCpf(profile.cpf), random: 'Para receber sem passar seus dados' };
-  return Object.entries(KEY_TYPES).map(([value, { label, isContact }]) => {
-    const isDisabled = !isContact && keys.some(({ keyType }) => keyType === value);
-    const description = isDisabled ? 'Você já tem esta chave' : descriptions[value];
-    return { value, label, description, isDisabled };
-  });
+function listAvailableTypes(keys) {
+  return Object.entries(KEY_TYPES)
+    .filter(([value, { isContact }]) => isContact || !keys.some((key) => key.keyType === value))
+    .map(([value, { label, shortLabel = label }]) => ({ value, label: shortLabel }));
+}
+
+function KeyField({ keyType, cpf }) {
+  if (keyType === 'cpf') return <TextField label="Seu CPF" value={maskCpf(cpf)} editable={false} />;
+  if (keyType === 'random') {
+    return (
+      <ListPanel>
+        <ListItem
+          icon={KEY_TYPES.random.icon}
+          title="Criamos um código para você"
+          subtitle="Para receber sem passar CPF, celular ou e-mail"
+        />
+      </ListPanel>
+    );
+  }
+  return <ContactField key={keyType} kind={keyType} name={keyType} />;
 }
 
 function NewKeyForm({ profile, keys }) {
   const { form, verification, cancelVerification } = useKeyForm(profile, keys);
   const { keyType } = form.values;
-  const { isContact } = KEY_TYPES[keyType];
+  usePreventRemove(verification !== null, cancelVerification);
+
+  if (verification) {
+    return (
+      <ScreenLayout title={TITLE}>
+        <PageHeading title="Confirme que é seu" />
+        <VerificationCodeForm {...verification} />
+      </ScreenLayout>
+    );
+  }
 
   const footer = (
-    <>
-      {form.status && <AlertBanner tone="danger" message={form.status.title} />}
-      <Button label="Aceitar e cadastrar" isLoading={form.isSubmitting} onPress={form.submitForm} />
-    </>
+    <Button label="Aceitar e cadastrar" isLoading={form.isSubmitting} onPress={form.submitForm} />
   );
-
   return (
     <ScreenLayout title={TITLE} footer={footer}>
-      <OptionCards
-        isVertical
+      <PageHeading title="Escolha a chave" />
+      <SegmentedControl
         label="Tipo de chave"
-        options={buildOptions(profile, keys)}
+        options={listAvailableTypes(keys)}
         value={keyType}
         onChange={(value) => form.resetForm({ values: { ...form.values, keyType: value } })}
       />
       <FormikProvider value={form}>
-        {isContact && <ContactField key={keyType} kind={keyType} name={keyType} />}
+        <KeyField keyType={keyType} cpf={profile.cpf} />
       </FormikProvider>
+      {form.status && <AlertBanner tone="danger" message={form.status.title} />}
       <AlertBanner
         icon={Eye}
-        message={isContact ? `${CONSENT_TEXT} ${CONTACT_CONSENT_TEXT}` : CONSENT_TEXT}
+        message={
+          KEY_TYPES[keyType].isContact ? `${CONSENT_TEXT} ${CONTACT_CONSENT_TEXT}` : CONSENT_TEXT
+        }
       />
-      {verification && (
-        <BottomSheet isVisible title="Confirme que é seu" onClose={cancelVerification}>
-          <VerificationCodeForm {...verification} />
-        </BottomSheet>
-      )}
     </ScreenLayout>
   );
 }

@@ -8,5 +8,5 @@ export const KEY_TYPES = {
   cpf: { label: 'CPF', icon: IdCard },
   phone: { label: 'Celular', icon: Smartphone, isContact: true },
   email: { label: 'E-mail', icon: Mail, isContact: true },
-  random: { label: 'Chave aleatória', icon: KeyRound },
+  random: { label: 'Chave aleatória', shortLabel: 'Aleatória', icon: KeyRound },
 };

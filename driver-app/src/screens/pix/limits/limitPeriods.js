@@ -6,7 +6,7 @@ export const LIMIT_PERIODS = {
     icon: Sun,
     tone: 'accent',
     name: 'limite diário',
-    scope: 'Soma todos os Pix do dia e renova à meia-noite.',
+    scope: 'Soma os Pix do dia e renova à meia-noite.',
     remainingLabel: 'Limite livre hoje',
   },
   night: {

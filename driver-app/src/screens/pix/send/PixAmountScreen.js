@@ -6,6 +6,7 @@ import Button from '../../../components/Button';
 import ScreenLayout from '../../../components/ScreenLayout';
 import Tag from '../../../components/Tag';
 import { useAccount } from '../../../hooks/useAccount';
+import { useLayoutMetrics } from '../../../theme/useLayoutMetrics';
 import { formatCents } from '../../../utils/money';
 import { LIMIT_PERIODS } from '../limits/limitPeriods';
 import { describeRecipient } from './recipient';
@@ -16,6 +17,8 @@ export default function PixAmountScreen({ navigation, route }) {
   const { lookup } = route.params;
   const account = useAccount();
   const isFocused = useIsFocused();
+  // Large text leaves no room beside the number pad for details that the next screen repeats.
+  const hasDetails = !useLayoutMetrics().isLargeText;
   const form = useFormik({
     initialValues: { amountCents: lookup.amountCents ?? 0, message: '' },
     validationSchema: transferSchema,
@@ -36,13 +39,17 @@ export default function PixAmountScreen({ navigation, route }) {
   );
 
   return (
-    <ScreenLayout title={lookup.name} subtitle={describeRecipient(lookup)} footer={footer}>
+    <ScreenLayout
+      title={lookup.name}
+      subtitle={hasDetails && describeRecipient(lookup)}
+      footer={footer}
+    >
       <TransferEntry
         form={form}
         label="Valor do Pix"
         // The payment itself lowers the balance while this screen is under the next one.
         error={isFocused ? error : null}
-        tag={<Tag icon={icon} label={limitText} />}
+        tag={hasDetails && <Tag icon={icon} label={limitText} />}
       />
     </ScreenLayout>
   );

@@ -52,8 +52,11 @@ export default function PixBankAccountScreen({ navigation, route }) {
     },
   });
 
+  // On a small phone the invalid field can be out of view.
+  const hasFieldErrors = form.submitCount > 0 && (!bank || !form.isValid);
   const footer = (
     <>
+      <FieldError message={hasFieldErrors ? 'Confira os campos marcados.' : null} />
       {lookup.error && !lookup.error.fieldErrors && (
         <AlertBanner tone="danger" message={lookup.error.title} />
       )}

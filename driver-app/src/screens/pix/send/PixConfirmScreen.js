@@ -4,6 +4,7 @@ import { sendPix } from '../../../api/pixTransfers';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ScreenLayout from '../../../components/ScreenLayout';
+import Spacer from '../../../components/Spacer';
 import { useAccount } from '../../../hooks/useAccount';
 import { usePayment } from '../../../hooks/usePayment';
 import { spacing } from '../../../theme/layout';
@@ -40,12 +41,6 @@ export default function PixConfirmScreen({ navigation, route }) {
   const footer = (
     <>
       <PaymentAlert payment={{ ...payment, error }} />
-      {!error && !payment.isDisabled && account?.availableCents >= amountCents && (
-        <View accessible style={styles.balanceRow}>
-          <AppText variant="detail">Saldo depois do Pix</AppText>
-          <AppText variant="value">{formatCents(account.availableCents - amountCents)}</AppText>
-        </View>
-      )}
       {payment.error?.code === 'lookup_not_found' ? (
         <Button
           label="Conferir de novo"
@@ -66,6 +61,13 @@ export default function PixConfirmScreen({ navigation, route }) {
     <ScreenLayout title="Confirmar Pix" footer={footer}>
       <TransferNotices lookup={lookup} amountCents={amountCents} />
       <TransferSummary lookup={lookup} amountCents={amountCents} message={message} />
+      <Spacer />
+      {!error && account?.availableCents >= amountCents && (
+        <View accessible style={styles.balanceRow}>
+          <AppText variant="detail">Saldo depois do Pix</AppText>
+          <AppText variant="value">{formatCents(account.availableCents - amountCents)}</AppText>
+        </View>
+      )}
       <PinSheet {...payment.pinSheetProps} />
     </ScreenLayout>
   );

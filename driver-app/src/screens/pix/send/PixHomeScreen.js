@@ -106,7 +106,7 @@ export default function PixHomeScreen({ navigation }) {
       <SectionHeader title="Para quem você quer enviar?" style={styles.heading} />
       <TextField
         label="Chave Pix ou Copia e Cola"
-        hint="CPF, CNPJ, celular, e-mail, chave aleatória ou código."
+        hint="CPF, CNPJ, celular, e-mail ou chave aleatória."
         value={form.values.text}
         error={form.errors.text ?? (isAmbiguous ? undefined : lookup.error?.title)}
         trailing={fieldAction}

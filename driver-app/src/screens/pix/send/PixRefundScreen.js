@@ -9,6 +9,7 @@ import ScreenLayout from '../../../components/ScreenLayout';
 import Tag from '../../../components/Tag';
 import { useAccount } from '../../../hooks/useAccount';
 import { usePayment } from '../../../hooks/usePayment';
+import { useLayoutMetrics } from '../../../theme/useLayoutMetrics';
 import { formatCents } from '../../../utils/money';
 import PaymentAlert from '../../payment/PaymentAlert';
 import PinSheet from '../../payment/PinSheet';
@@ -35,6 +36,7 @@ function RefundUnavailable({ receipt }) {
 function RefundForm({ receipt }) {
   const { id: transactionId, counterparty, refundableCents } = receipt;
   const account = useAccount();
+  const { isLargeText } = useLayoutMetrics();
   const form = useFormik({
     initialValues: { amountCents: refundableCents, message: '' },
     validationSchema: transferSchema,
@@ -59,6 +61,10 @@ function RefundForm({ receipt }) {
 
   const maximumText = `Dá para devolver até ${formatCents(refundableCents)}`;
   const error = amountCents > refundableCents ? maximumText : getFundsError(amountCents, account);
+  const preset =
+    amountCents === refundableCents
+      ? { label: 'Outro valor', cents: 0 }
+      : { label: 'Valor total', cents: refundableCents };
   const footer = (
     <>
       <PaymentAlert payment={payment} />
@@ -76,7 +82,8 @@ function RefundForm({ receipt }) {
         form={form}
         label="Valor da devolução"
         error={isConfirming ? null : error}
-        tag={<Tag icon={Undo2} label={maximumText} />}
+        tag={!isLargeText && <Tag icon={Undo2} label={maximumText} />}
+        presets={[preset]}
       />
       <PinSheet {...payment.pinSheetProps} />
     </ScreenLayout>

@@ -10,7 +10,7 @@ import { formatCents } from '../../../utils/money';
 import { MAX_MESSAGE_LENGTH } from './transferRules';
 
 /** The fields of `transferSchema`: the amount with its number pad, and the message in a sheet. */
-export default function TransferEntry({ form, label, error, tag }) {
+export default function TransferEntry({ form, label, error, tag, presets = [] }) {
   const account = useAccount();
   const [isEditingMessage, setIsEditingMessage] = useState(false);
   const { values, errors, submitCount } = form;
@@ -28,7 +28,7 @@ export default function TransferEntry({ form, label, error, tag }) {
         caption={account && `Saldo disponível: ${formatCents(account.availableCents)}`}
         error={error ?? (submitCount > 0 ? (errors.amountCents ?? errors.message) : null)}
         tag={tag}
-        presets={[messageAction]}
+        presets={[...presets, messageAction]}
         note={values.message && !errors.message && `“${values.message}”`}
         onChange={(amountCents) => form.setFieldValue('amountCents', amountCents)}
       />

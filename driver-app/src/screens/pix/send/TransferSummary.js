@@ -17,7 +17,7 @@ export default function TransferSummary({ lookup, amountCents, message }) {
     { label: 'Instituição', value: lookup.institution },
     { label: 'Chave', value: lookup.keyType !== 'cnpj' && lookup.displayKey },
     { label: 'Agência', value: account?.branch },
-    { label: 'Conta', value: account?.number },
+    { label: 'Conta', value: account?.number.replace(/\d$/, '-$&') },
     { label: 'Descrição', value: lookup.description },
     { label: 'Mensagem', value: message },
     { label: 'Tarifa', value: formatCents(0) },
