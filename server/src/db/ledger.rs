@@ -126,10 +126,10 @@ pub async fn get_system_account(
 pub async fn insert_hold(
     connection: &mut PgConnection,
     account: &mut LockedAccount,
+    hold_id: Uuid,
     amount: Cents,
     current_time: Timestamp,
-) -> sqlx::Result<Uuid> {
-    let hold_id = Uuid::now_v7();
+) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH hold AS (
              INSERT INTO holds (id, account_id, amount_cents, created_at) VALUES ($1, $2, $3, $4)
@@ -143,7 +143,7 @@ pub async fn insert_hold(
     .execute(connection)
     .await?;
     account.held_cents += amount;
-    Ok(hold_id)
+    Ok(())
 }
 
 /// Fails with `RowNotFound` unless `hold_id` is an open hold of `account`.

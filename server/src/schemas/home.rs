@@ -20,6 +20,8 @@ pub struct Account {
     pub number: String,
     pub balance_cents: Cents,
     pub held_cents: Cents,
+    /// The part of `heldCents` that card authorisations hold.
+    pub card_held_cents: Cents,
     pub available_cents: Cents,
     /// What the driver owes after a debit above the balance. Later credits repay it first.
     pub receivable_cents: Cents,

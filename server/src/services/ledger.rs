@@ -154,11 +154,23 @@ pub async fn create_hold(
     account: &mut LockedAccount,
     amount: Cents,
 ) -> Result<Uuid> {
+    let hold_id = Uuid::now_v7();
+    create_hold_with_id(work, account, hold_id, amount).await?;
+    Ok(hold_id)
+}
+
+/// Like `create_hold`, for a caller that has already stored a reference to `hold_id`.
+pub async fn create_hold_with_id(
+    work: &mut UnitOfWork,
+    account: &mut LockedAccount,
+    hold_id: Uuid,
+    amount: Cents,
+) -> Result<()> {
     require_active(account)?;
     require_funds(account, amount)?;
     let current_time = work.current_time;
     work.queue_event(account.id, EventKind::DataChanged);
-    Ok(db::ledger::insert_hold(work, account, amount, current_time).await?)
+    Ok(db::ledger::insert_hold(work, account, hold_id, amount, current_time).await?)
 }
 
 /// Ends a hold for the debit that the caller posts next.

@@ -8,13 +8,21 @@ const SEQUENCES: [&str; 2] = ["012345678901234", "987654321098765"];
 /// Refuses a PIN that is easy to guess.
 pub fn validate_new_pin(pin: &str, birth_date: Date) -> Result<(), PinPolicyError> {
     if pin.len() != PIN_LENGTH || !pin.bytes().all(|byte| byte.is_ascii_digit()) {
-        Err(PinPolicyError::InvalidFormat)
-    } else if pin == pin[..1].repeat(PIN_LENGTH) {
+        return Err(PinPolicyError::InvalidFormat);
+    }
+    validate_digit_pattern(pin)?;
+    if list_birth_date_pins(birth_date).iter().any(|date_pin| date_pin == pin) {
+        return Err(PinPolicyError::BirthDate);
+    }
+    Ok(())
+}
+
+/// Refuses a PIN of any length that is one repeated digit or a sequence.
+pub fn validate_digit_pattern(pin: &str) -> Result<(), PinPolicyError> {
+    if pin.bytes().min() == pin.bytes().max() {
         Err(PinPolicyError::RepeatedDigits)
     } else if SEQUENCES.iter().any(|sequence| sequence.contains(pin)) {
         Err(PinPolicyError::Sequence)
-    } else if list_birth_date_pins(birth_date).iter().any(|date_pin| date_pin == pin) {
-        Err(PinPolicyError::BirthDate)
     } else {
         Ok(())
     }

@@ -33,6 +33,11 @@ async fn get_account(State(state): State<AppState>, driver: Driver) -> Result<Js
     } else {
         Vec::new()
     };
+    let card_held_cents = if summary.held_cents > Cents::ZERO {
+        db::cards::authorisations::sum_open_holds(&mut snapshot, driver.account_id).await?
+    } else {
+        Cents::ZERO
+    };
 
     let pin_lock = PinLock {
         lockout_count: summary.lockout_count,
@@ -48,6 +53,7 @@ async fn get_account(State(state): State<AppState>, driver: Driver) -> Result<Js
         number: summary.number.to_string(),
         balance_cents: summary.balance_cents,
         held_cents: summary.held_cents,
+        card_held_cents,
         available_cents: summary.balance_cents - summary.held_cents,
         receivable_cents: summary.receivable_cents,
         month_cashback_cents: summary.month_cashback_cents,

@@ -10,6 +10,7 @@ use super::address::Address;
 use super::identity::{IdentityFlag, ReviewKind, ReviewStatus};
 use crate::domain::account::{AccountStatus, KycStatus};
 use crate::domain::cents::Cents;
+use crate::schemas::cards::overview::{Card, CardAuthorisation};
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -50,6 +51,10 @@ pub struct StaffDriverDetail {
     pub is_pin_recovery_required: bool,
     /// To the hour. Null when no phone is signed in.
     pub session_last_used_at: Option<Timestamp>,
+    /// Newest first, cancelled ones included, with no delivery address.
+    pub cards: Vec<Card>,
+    /// Up to 30: those that hold money, then the others, each newest first.
+    pub card_authorisations: Vec<CardAuthorisation>,
 }
 
 #[derive(Serialize, ToSchema)]

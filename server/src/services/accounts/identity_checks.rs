@@ -18,6 +18,7 @@ use crate::gateway::accounts::{IdentityCheck, request_identity_check};
 use crate::schemas::accounts::identity::{
     IdentityCheckOutcome, IdentityCheckResult, ReviewKind, ReviewStatus,
 };
+use crate::services::cards::outbox::issue_cards_with_timeout;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
@@ -79,7 +80,9 @@ pub async fn apply_check_result(state: &AppState, result: &IdentityCheckResult) 
     if result.outcome == IdentityCheckOutcome::Approved {
         approve_review(&mut work, &mut account, &review).await?;
     }
-    Ok(work.commit().await?)
+    work.commit().await?;
+    issue_cards_with_timeout(state, account.id).await;
+    Ok(())
 }
 
 async fn attempt_check(state: &AppState, review_id: Uuid) {

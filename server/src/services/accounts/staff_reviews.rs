@@ -17,6 +17,7 @@ use crate::schemas::audit::{AuditAction, NewAuditEntry};
 use crate::services::audit::record_audit_entry;
 use crate::services::ledger::LockedAccount;
 use crate::services::text_input::require_reason;
+use crate::services::cards::outbox::issue_cards_with_timeout;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
@@ -74,7 +75,9 @@ pub async fn approve_pending_review(
     };
     let entry = build_decision_entry(staff_id, action, &review, "Identidade conferida");
     record_audit_entry(&mut work, entry).await?;
-    Ok(work.commit().await?)
+    work.commit().await?;
+    issue_cards_with_timeout(state, account.id).await;
+    Ok(())
 }
 
 pub async fn reject_pending_review(

@@ -8,6 +8,8 @@ use uuid::Uuid;
 use crate::db;
 use crate::db::accounts::drivers::{self, DriverRecord};
 use crate::db::accounts::search;
+use crate::db::cards::authorisations::list_recent_authorisations;
+use crate::db::cards::lifecycle::list_all_cards;
 use crate::domain::account::BRANCH;
 use crate::domain::formats::text::{clean_single_line, sanitise_labelled_text};
 use crate::domain::onboarding::birth_date::calculate_age;
@@ -16,6 +18,7 @@ use crate::domain::time::get_brasilia_date;
 use crate::error::{OrNotFound, Result};
 use crate::schemas::accounts::staff::{RevealedPersonalData, StaffDriver, StaffDriverDetail};
 use crate::schemas::audit::{AuditAction, NewAuditEntry};
+use crate::schemas::cards::overview::Card;
 use crate::schemas::pagination::{Cursor, Page};
 use crate::services::audit::record_audit_entry;
 use crate::services::text_input::{require_line, require_reason};
@@ -54,6 +57,7 @@ pub async fn get_driver_detail(
         locked_until: account.locked_until.map(Timestamp::from),
         ..PinLock::default()
     };
+    let cards = list_all_cards(connection, account_id).await?;
     Ok(StaffDriverDetail {
         summary: mask_driver(&driver),
         birth_date: driver.birth_date,
@@ -67,6 +71,8 @@ pub async fn get_driver_detail(
         is_pin_recovery_required: pin_lock.is_recovery_required(),
         session_last_used_at: db::sessions::find_last_full_session_use(connection, account_id)
             .await?,
+        cards: cards.into_iter().map(|card| Card { delivery_address: None, ..card }).collect(),
+        card_authorisations: list_recent_authorisations(connection, account_id).await?,
     })
 }
 

@@ -4,6 +4,7 @@ use crate::error::Result;
 use crate::services::fuel::reservations::cancel_open_reservation;
 use crate::services::notifications::notify_account_change;
 use crate::services::sessions::{end_sessions, lock_session_account, require_account_id};
+use crate::services::cards::controls::freeze_all_cards;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
@@ -15,6 +16,7 @@ pub async fn report_stolen_phone(state: &AppState, session: &Session) -> Result<
     let scope = SessionScope::AllExcept(session.id);
     end_sessions(&mut work, &mut account, scope, SessionEndReason::ReportedStolen).await?;
     cancel_open_reservation(&mut work, &mut account).await?;
+    freeze_all_cards(&mut work, &account).await?;
     let body = "Desconectamos os outros aparelhos e bloqueamos seus cartões.";
     notify_account_change(&mut work, account_id, "Aviso de perda ou roubo", body).await?;
     Ok(work.commit().await?)

@@ -2,6 +2,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::receipt_token::ReceiptToken;
+use crate::db::cards::receipts::list_card_details;
 use crate::db::pix::refunds::sum_refunds;
 use crate::db::statement::fuel_details::list_fuel_details;
 use crate::db::statement::receipts;
@@ -33,6 +34,7 @@ pub async fn load_receipts(
     let holder = receipts::get_account_holder(connection, account_id).await?;
     let refund_totals = sum_refunds(connection, &ids).await?;
     let mut failure_reasons = receipts::list_failure_reasons(connection, &ids).await?;
+    let mut card_details = list_card_details(connection, &ids).await?;
     let mut fuel_details = list_fuel_details(connection, &ids).await?;
 
     let driver = Counterparty {
@@ -61,6 +63,7 @@ pub async fn load_receipts(
                 calculate_refundable_amount(&transaction, refunded, state.clock.now())
             }),
             failure_reason: failure_reasons.remove(&transaction.id),
+            card: card_details.remove(&transaction.id),
             fuel: fuel_details.remove(&transaction.id),
             verification_code: token.to_verification_code(),
             verification_url: format!("{public_url}/r/{}", token.to_path_segment()),

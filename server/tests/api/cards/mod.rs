@@ -1,1 +1,11 @@
-
+mod account;
+mod activation;
+mod authorisation;
+mod clearing;
+mod controls;
+mod event_order;
+mod holds;
+mod issuance;
+mod receivable;
+mod secrets;
+mod shipping;

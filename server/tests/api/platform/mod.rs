@@ -1,5 +1,5 @@
 mod events;
 mod http;
 mod ledger;
-mod process;
+pub mod process;
 mod workers;

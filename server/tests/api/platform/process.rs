@@ -17,7 +17,7 @@ fn build_command(app: &TestApp, subcommand: &str) -> Command {
     command
 }
 
-async fn spawn_server(app: &TestApp) -> (Child, ApiClient) {
+pub async fn spawn_server(app: &TestApp) -> (Child, ApiClient) {
     let mut child = build_command(app, "serve").stdout(Stdio::piped()).spawn().unwrap();
     let mut log_lines = BufReader::new(child.stdout.as_mut().unwrap()).lines();
     loop {

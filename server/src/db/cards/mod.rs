@@ -1,0 +1,4 @@
+pub mod authorisations;
+pub mod lifecycle;
+pub mod outbox;
+pub mod receipts;

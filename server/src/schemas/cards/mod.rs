@@ -1,0 +1,3 @@
+pub mod overview;
+pub mod requests;
+pub mod webhooks;
