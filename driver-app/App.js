@@ -15,6 +15,7 @@ export default function App({ device }) {
     Promise.allSettled([services.session.restore(), device.loadFonts(fontAssets)]).then(() =>
       setIsReady(true),
     );
+    return services.session.close;
   }, [device, services]);
 
   if (!isReady) {

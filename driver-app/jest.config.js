@@ -41,6 +41,7 @@ const acceptanceTests = {
 module.exports = {
   // A file's first test also pays for transforming the React Native modules that load lazily.
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', iosPreset, screenTests),
     createProject('android', androidPreset, screenTests),

@@ -26,7 +26,9 @@ function createState(preset) {
     openedUrls: [],
     photoIds: [],
     sharedItems: [],
+    locationPromptCount: 0,
     settingsOpenCount: 0,
+    isPushRegistered: false,
     isCaptureBlocked: false,
     isKeptAwake: false,
     isLandscape: false,
@@ -108,8 +110,9 @@ export function createFakeDevice({ apiUrl, photoFiles, preset = {} }) {
     },
     async loadFonts() {},
     location: {
-      async getPosition() {
+      async getPosition({ canPrompt }) {
         if (!state.position) {
+          if (canPrompt) state.locationPromptCount += 1;
           throw new Error('position is null: location services are off');
         }
         return state.position;
@@ -124,7 +127,13 @@ export function createFakeDevice({ apiUrl, photoFiles, preset = {} }) {
     },
     permissions: createFakePermissions(state),
     push: {
-      getToken: async () => ({ platform: 'android', token: 'fake-device-push-token' }),
+      async getToken() {
+        state.isPushRegistered = true;
+        return { platform: 'android', token: 'fake-device-push-token' };
+      },
+      async unregister() {
+        state.isPushRegistered = false;
+      },
       subscribeToTaps: notificationTaps.subscribe,
     },
     screenLock: {

@@ -1,5 +1,6 @@
 import { withIdempotencyKey } from '../src/api/client';
 import Button from '../src/components/Button';
+import DiscardChangesSheet from '../src/components/DiscardChangesSheet';
 import ScreenLayout from '../src/components/ScreenLayout';
 import { usePayment } from '../src/hooks/usePayment';
 import PaymentAlert from '../src/screens/payment/PaymentAlert';
@@ -26,8 +27,13 @@ function SampleResultScreen({ route }) {
   return <ScreenLayout title={`Resultado ${route.params.paymentId}`} />;
 }
 
+function SampleDraftScreen() {
+  return <DiscardChangesSheet hasChanges />;
+}
+
 /** The smallest payment flow, for testing `usePayment` apart from any feature. */
 export default [
+  { name: 'SampleDraft', component: SampleDraftScreen },
   { name: 'SamplePayment', component: SamplePaymentScreen },
   { name: 'SampleResult', component: SampleResultScreen },
 ];

@@ -10,13 +10,22 @@ Object.assign(globalThis, globalThis.nodeGlobals);
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// The query cache's garbage collection timers must not keep Jest from exiting.
+// A pending timer of the query cache keeps Jest from exiting, and its test file in memory.
+const queryTimers = [];
+
+function trackTimer(timer) {
+  queryTimers.push(timer);
+  return timer.unref();
+}
+
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => trackTimer(setTimeout(callback, delayMs)),
   clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => trackTimer(setInterval(callback, delayMs)),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+afterAll(() => queryTimers.forEach((timer) => clearTimeout(timer)));
 
 // Responses and events reach the app outside `act`, as on a phone. Tests wait with `findBy`.
 beforeEach(() => {

@@ -36,6 +36,15 @@ export class ApiError extends Error {
     return new ApiError({ retryAfterSeconds, ...problem, status: response.status });
   }
 
+  static createSessionEndedError() {
+    return new ApiError({
+      status: 401,
+      code: 'session_ended',
+      title: 'Sua sessão terminou. Entre de novo.',
+      detail: 'the response arrived after the session of its request had ended',
+    });
+  }
+
   get isNetworkError() {
     return this.status === null;
   }

@@ -26,15 +26,30 @@ export function createApiClient({ baseUrl, createUuid, getToken, onUnauthorised,
     return config;
   }
 
+  function hasCurrentToken(config) {
+    return config?.headers.get('Authorization') === formatAuthorization(getToken());
+  }
+
+  function readBody(response) {
+    // The caller would cache one driver's data where the next one to sign in sees it.
+    if (response.config.headers.has('Authorization') && !hasCurrentToken(response.config)) {
+      throw ApiError.createSessionEndedError();
+    }
+    // axios returns a body that is not JSON, such as a proxy's page, as a string.
+    if (response.data && typeof response.data === 'string') {
+      throw ApiError.fromAxiosError({ message: 'the response body is not JSON', response });
+    }
+    return response.data;
+  }
+
   function throwApiError(axiosError) {
     if (axios.isCancel(axiosError)) {
       throw axiosError;
     }
     const error = ApiError.fromAxiosError(axiosError);
     // A late answer to an earlier session's request says nothing about the current session.
-    const isCurrentSession =
-      axiosError.config?.headers.get('Authorization') === formatAuthorization(getToken());
-    if (isCurrentSession && error.status === 401) {
+    const isCurrentSession = hasCurrentToken(axiosError.config);
+    if (isCurrentSession && error.code === 'invalid_token') {
       onUnauthorised(error);
     } else if (isCurrentSession && (error.isNetworkError || error.isServerError)) {
       onServerError(error);
@@ -43,7 +58,7 @@ export function createApiClient({ baseUrl, createUuid, getToken, onUnauthorised,
   }
 
   client.interceptors.request.use(addDefaultHeaders);
-  client.interceptors.response.use((response) => response.data, throwApiError);
+  client.interceptors.response.use(readBody, throwApiError);
   return client;
 }
 

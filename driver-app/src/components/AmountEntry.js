@@ -1,3 +1,4 @@
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/layout';
@@ -52,9 +53,16 @@ export default function AmountEntry({
   const { isShort, isLargeText } = useLayoutMetrics();
   const isCompact = isShort || isLargeText;
 
-  function appendDigits(digits) {
-    const nextCents = Number(`${cents}${digits}`);
-    if (nextCents <= MAX_ENTRY_CENTS) onChange(nextCents);
+  // A busy phone delivers several presses before the next render, when `cents` is out of date.
+  const latestCents = useRef(cents);
+  useLayoutEffect(() => {
+    latestCents.current = cents;
+  });
+
+  function editAmount(newCents) {
+    if (newCents > MAX_ENTRY_CENTS) return;
+    latestCents.current = newCents;
+    onChange(newCents);
   }
 
   const captionText = <CentredDetail text={caption} />;
@@ -84,8 +92,8 @@ export default function AmountEntry({
         <NumberPad
           hasDoubleZero
           isDisabled={isDisabled}
-          onDigitPress={appendDigits}
-          onDeletePress={() => onChange(Math.floor(cents / 10))}
+          onDigitPress={(digits) => editAmount(Number(`${latestCents.current}${digits}`))}
+          onDeletePress={() => editAmount(Math.floor(latestCents.current / 10))}
         />
       </View>
       {isLargeText && presetChips}

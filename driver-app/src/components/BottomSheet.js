@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {
   Animated,
@@ -16,6 +17,9 @@ import { InverseSurfaceContext } from '../theme/surface';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { useMountAnimation } from './useMountAnimation';
+
+// iOS aborts if a modal supports none of the orientations that its screen is locked to.
+const SUPPORTED_ORIENTATIONS = ['portrait', 'landscape'];
 
 function SheetSurface({ title, subtitle, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
@@ -47,15 +51,21 @@ function SheetSurface({ title, subtitle, footer, onClose, children }) {
   );
 }
 
-/** Closes without a transition, because iOS cannot present a modal while another is leaving. */
+/**
+ * iOS cannot present a modal while another is open or leaving. A sheet therefore closes without a
+ * transition, and a second step changes the content of the same sheet.
+ */
 export default function BottomSheet({ isVisible, ...sheetProps }) {
   const { title, onClose } = sheetProps;
-  if (!isVisible) return null;
+  // A tapped notification can open another screen, which the modal would cover.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={SUPPORTED_ORIENTATIONS}
       aria-label={title}
       onRequestClose={() => onClose()}
     >

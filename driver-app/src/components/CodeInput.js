@@ -65,7 +65,6 @@ export default function CodeInput({
         inputMode="numeric"
         autoComplete="one-time-code"
         secureTextEntry={isSecret}
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
         {...inputProps}
       />
@@ -89,6 +88,7 @@ const styles = StyleSheet.create({
   filledCell: { borderColor: colors.accentPressed, backgroundColor: colors.accentTint },
   invalidCell: { borderColor: colors.danger },
   dot: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: colors.text },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  // iOS sends no touches to a view whose opacity is 0.01 or less. The opacity also hides the caret:
+  // with `caretHidden`, Android offers no paste menu.
   input: { opacity: 0.02, color: colors.transparent, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -3,7 +3,8 @@ import AppText from './AppText';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
 
-export default function ConfirmationSheet({
+/** Returns the props that turn a BottomSheet, which may be open already, into a confirmation. */
+export function buildConfirmationProps({
   isVisible,
   title,
   message,
@@ -28,11 +29,17 @@ export default function ConfirmationSheet({
     </>
   );
 
-  return (
-    <BottomSheet isVisible={isVisible} title={title} footer={footer} onClose={onClose}>
+  const content = (
+    <>
       {message ? <AppText color="textSecondary">{message}</AppText> : null}
       {children}
       {error ? <AlertBanner tone="danger" message={error} /> : null}
-    </BottomSheet>
+    </>
   );
+
+  return { isVisible, title, footer, onClose, children: content };
+}
+
+export default function ConfirmationSheet(confirmation) {
+  return <BottomSheet {...buildConfirmationProps(confirmation)} />;
 }

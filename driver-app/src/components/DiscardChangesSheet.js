@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import ConfirmationSheet from './ConfirmationSheet';
@@ -7,7 +7,9 @@ import ConfirmationSheet from './ConfirmationSheet';
 export default function DiscardChangesSheet({ hasChanges }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  // From under another screen the sheet cannot show, and the guard would block a payment's result.
+  const isFocused = useIsFocused();
+  usePreventRemove(hasChanges && isFocused, ({ data }) => setBlockedAction(data.action));
 
   function discardChanges() {
     setBlockedAction(null);

@@ -7,6 +7,9 @@ import AppText from './AppText';
 import FieldError from './FieldError';
 import { fieldStyles } from './fieldStyles';
 
+// An iOS number pad has no return key. React Native adds a button for it, labelled in English.
+const ENTER_KEY_LABELS = { done: 'Pronto', next: 'Seguinte', send: 'Enviar' };
+
 /** `mask` formats the text before `onChangeText` receives it. */
 export default function TextField({
   label,
@@ -40,6 +43,7 @@ export default function TextField({
           maxFontSizeMultiplier={getMaxFontScale('input')}
           placeholderTextColor={colors.inputBorder}
           cursorColor={colors.accentPressed}
+          inputAccessoryViewButtonLabel={ENTER_KEY_LABELS[inputProps.enterKeyHint]}
           onChangeText={(text) => onChangeText(mask ? mask(text) : text)}
           onFocus={(event) => {
             setIsFocused(true);

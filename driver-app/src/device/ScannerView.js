@@ -18,7 +18,8 @@ export default function ScannerView({ format, isTorchOn = false, onScan, onError
     <CameraView
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES[format] }}
       enableTorch={isTorchOn}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      // On Android, `data` is ML Kit's display value, which may omit part of the code.
+      onBarcodeScanned={({ data, raw }) => onScan(raw ?? data)}
       onMountError={onError}
       style={style}
     />

@@ -1,5 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { appState } from './appState';
+
 export function createNetwork(apiUrl) {
   // The default reachability URL belongs to a third party.
   NetInfo.configure({
@@ -11,7 +13,17 @@ export function createNetwork(apiUrl) {
     /** Calls `listener(isConnected)` at once and on each change. Returns the unsubscriber. */
     subscribe(listener) {
       // `isConnected` is null while unknown. A failed request then decides.
-      return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+      const unsubscribeFromNetwork = NetInfo.addEventListener((state) =>
+        listener(state.isConnected !== false),
+      );
+      // iOS reports no change while the app is suspended, which could leave it read-only.
+      const unsubscribeFromAppState = appState.subscribe((isForeground) => {
+        if (isForeground) NetInfo.refresh();
+      });
+      return () => {
+        unsubscribeFromNetwork();
+        unsubscribeFromAppState();
+      };
     },
   };
 }

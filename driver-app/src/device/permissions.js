@@ -5,6 +5,12 @@ import { Linking } from 'react-native';
 
 import { createNotificationChannel } from './push';
 
+/** Android 13 reports notifications as `denied` before it has ever asked. */
+async function getNotificationPermission() {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  return { status: status === 'denied' && canAskAgain ? 'undetermined' : status, canAskAgain };
+}
+
 const PERMISSION_APIS = {
   camera: {
     get: Camera.getCameraPermissionsAsync,
@@ -15,7 +21,7 @@ const PERMISSION_APIS = {
     request: Location.requestForegroundPermissionsAsync,
   },
   notifications: {
-    get: Notifications.getPermissionsAsync,
+    get: getNotificationPermission,
     async request() {
       await createNotificationChannel();
       return Notifications.requestPermissionsAsync();

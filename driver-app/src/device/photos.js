@@ -14,10 +14,12 @@ const getPhotoFile = (photoId) => new File(photoDirectory, photoId);
 /** Downscales a camera picture into the photo directory and returns its photo id. */
 export async function storePhoto({ uri, width, height }) {
   const longSide = width > height ? 'width' : 'height';
-  const image = await ImageManipulator.manipulate(uri)
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context
     .resize({ [longSide]: Math.min(MAX_SIDE_PIXELS, Math.max(width, height)) })
     .renderAsync();
   const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  context.release();
   image.release();
   new File(uri).delete();
 

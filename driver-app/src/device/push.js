@@ -30,11 +30,20 @@ export const push = {
     return { platform: type, token: data };
   },
 
+  /** Removes the delivered notifications and revokes the token, which Android cannot do offline. */
+  unregister: () =>
+    Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]),
+
   /** Calls `listener(data)` once for each tap, including the one that launched the app. */
   subscribeToTaps(listener) {
     function handleResponse(response) {
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data);
+      // On iOS, `content.data` holds only the payload's `body` key, which Expo's service sets.
+      const { content, trigger } = response.notification.request;
+      listener(trigger?.payload ?? content.data);
     }
 
     const launchResponse = Notifications.getLastNotificationResponse();

@@ -4,7 +4,13 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-const A4_POINTS = { width: 595, height: 842 };
+// A4, in points. iOS ignores the margins in `@page`, and Android applies the system's font size.
+const PDF_OPTIONS = {
+  width: 595,
+  height: 842,
+  margins: { top: 40, bottom: 40, left: 0, right: 0 },
+  textZoom: 100,
+};
 
 // The receiving app can read a file after `shareAsync` resolves, so files stay until sign-out.
 const sharedDirectory = new Directory(Paths.cache, 'shared');
@@ -26,7 +32,7 @@ export const sharing = {
   },
 
   async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    const { uri } = await printToFileAsync({ html, ...PDF_OPTIONS });
     const file = getSharedFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });

@@ -1,13 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
 
 import BoldText from '../components/BoldText';
 import { openAboveTabs } from '../navigation/openAboveTabs';
 import { buildResultRoute, buildStatusRoute } from '../navigation/paymentDestinations';
 import { selectServerTime } from '../stores/accountStore';
+import { selectUnknownAttempts } from '../stores/paymentStore';
 import { formatCents } from '../utils/money';
 import { usePaymentRestriction } from './usePaymentRestriction';
 import { usePinPrompt } from './usePinPrompt';
 import { useServices } from './useServices';
+
+const REPEATED_PAYMENT_RESTRICTION = {
+  cause: 'repeated_payment',
+  title: 'Um pagamento igual ainda está processando.',
+  message: 'Espere a resposta, no Início, antes de pagar de novo.',
+};
+
+function hasUnknownAttempt(paymentState, { recipient, amountCents }) {
+  return selectUnknownAttempts(paymentState).some(
+    ({ summary }) => summary.recipient === recipient && summary.amountCents === amountCents,
+  );
+}
+
+/**
+ * The phone's HTTP stack resends a request whose connection drops. A 429 comes before the server
+ * reads the idempotency key, so it can answer the second copy of a payment that went through.
+ */
+function needsResolution(error) {
+  return error.isOutcomeUnknown || error.code === 'rate_limited';
+}
 
 /**
  * The only way in which the app moves or holds money.
@@ -27,6 +49,8 @@ export function usePayment({ summary, request, resultRoute, onSuccess }) {
   const { api, device, stores } = useServices();
   const navigation = useNavigation();
   const { addAttempt, markUnknown, removeAttempt } = stores.payments.getState();
+  const isRepeated = useStore(stores.payments, (state) => hasUnknownAttempt(state, summary));
+  const restriction = usePaymentRestriction() ?? (isRepeated ? REPEATED_PAYMENT_RESTRICTION : null);
 
   async function showResult(idempotencyKey, response) {
     try {
@@ -40,7 +64,7 @@ export function usePayment({ summary, request, resultRoute, onSuccess }) {
   }
 
   async function handleFailure(idempotencyKey, error) {
-    if (!error.isOutcomeUnknown) {
+    if (!needsResolution(error)) {
       await removeAttempt(idempotencyKey);
       throw error;
     }
@@ -66,5 +90,5 @@ export function usePayment({ summary, request, resultRoute, onSuccess }) {
       <BoldText>{formatCents(summary.amountCents)}</BoldText> · {summary.label} {summary.recipient}
     </>
   );
-  return usePinPrompt({ description, restriction: usePaymentRestriction(), submit });
+  return usePinPrompt({ description, restriction, submit });
 }

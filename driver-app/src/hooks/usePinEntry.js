@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useDevice } from './useDevice';
 
@@ -9,11 +9,20 @@ export function usePinEntry(submitPin, { initialError = null } = {}) {
   const { haptics } = useDevice();
   const [pin, setPin] = useState('');
   const [error, setError] = useState(initialError);
+  // A busy phone delivers several presses before the next render, when `pin` is out of date.
+  const latestPin = useRef('');
   const isSubmitting = pin.length === PIN_LENGTH;
 
-  async function appendDigit(digit) {
-    const newPin = pin + digit;
+  function replacePin(newPin) {
+    latestPin.current = newPin;
     setPin(newPin);
+  }
+
+  async function editPin(newPin) {
+    if (latestPin.current.length === PIN_LENGTH) {
+      return;
+    }
+    replacePin(newPin);
     if (newPin.length !== PIN_LENGTH) {
       return;
     }
@@ -24,7 +33,7 @@ export function usePinEntry(submitPin, { initialError = null } = {}) {
       haptics.playError();
       setError(submitError);
     }
-    setPin('');
+    replacePin('');
   }
 
   return {
@@ -33,8 +42,8 @@ export function usePinEntry(submitPin, { initialError = null } = {}) {
     codeInputProps: { label: 'Senha', value: pin, isSecret: true, hasError: error && pin === '' },
     numberPadProps: {
       isDisabled: isSubmitting,
-      onDigitPress: appendDigit,
-      onDeletePress: () => setPin(pin.slice(0, -1)),
+      onDigitPress: (digit) => editPin(latestPin.current + digit),
+      onDeletePress: () => editPin(latestPin.current.slice(0, -1)),
     },
   };
 }

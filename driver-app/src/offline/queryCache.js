@@ -55,10 +55,12 @@ export function createOfflineQueryCache(queryClient, accountStorage) {
     deserialize: (cache) => cache,
   });
 
+  let stopPersistence;
+
   return {
     /** Loads the stored queries, and from then on stores every change. */
     restore() {
-      const [, restoration] = persistQueryClient({
+      const [unsubscribe, restoration] = persistQueryClient({
         queryClient,
         persister,
         buster: String(CACHE_VERSION),
@@ -69,8 +71,11 @@ export function createOfflineQueryCache(queryClient, accountStorage) {
             Boolean(meta?.isStoredOffline) && state.data !== undefined,
         },
       });
+      stopPersistence = unsubscribe;
       return restoration;
     },
+
+    close: () => stopPersistence?.(),
 
     clear() {
       queryClient.clear();

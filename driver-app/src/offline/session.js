@@ -19,17 +19,18 @@ export function createSession({ device, stores, accountStores, offlineQueryCache
     }
   }
 
+  function clearAccountData() {
+    return Promise.all([...accountStores.map(resetStore), offlineQueryCache.clear()]);
+  }
+
   async function clearSession({ endReason = null } = {}) {
     const wasSignedIn = selectIsSignedIn(stores.session.getState());
-    await Promise.all([
-      replaceSession({ endReason }),
-      ...accountStores.map(resetStore),
-      offlineQueryCache.clear(),
-    ]);
+    await Promise.all([replaceSession({ endReason }), clearAccountData()]);
     device.sharing.deleteFiles();
     // Before a sign-in the photos belong to the onboarding draft, which outlives a limited token.
     if (wasSignedIn) {
       device.photos.deleteAllPhotos();
+      device.push.unregister();
     }
   }
 
@@ -42,6 +43,9 @@ export function createSession({ device, stores, accountStores, offlineQueryCache
       await Promise.all(dataStores.map((store) => store.persist.rehydrate()));
       await offlineQueryCache.restore();
     },
+
+    /** Stops storing queries. Android can destroy the app's screen and keep its JavaScript. */
+    close: offlineQueryCache.close,
 
     /** Wipes the token and all account data. Welcome explains `endReason` to the driver. */
     clear: clearSession,
@@ -56,7 +60,11 @@ export function createSession({ device, stores, accountStores, offlineQueryCache
 
     /** Keeps a token with full access and opens Home, under `entryRoute` if one is given. */
     async signIn(token, { entryRoute = null } = {}) {
-      await replaceSession({ token, entryRoute, ownerId: device.createUuid() });
+      // Work that was under way at the last sign-out may have written since then.
+      await Promise.all([
+        clearAccountData(),
+        replaceSession({ token, entryRoute, ownerId: device.createUuid() }),
+      ]);
       await resetStore(stores.onboardingDraft);
       device.photos.deleteAllPhotos();
     },

@@ -75,6 +75,18 @@ test('deletes the account and the queries when the session is cleared', async ()
   expect(readStoredText(device)).not.toMatch(/availableCents|stored receipt/);
 });
 
+test('discards what was cached between a sign-out and the next sign-in', async () => {
+  const { queryClient, session, stores } = await storeAccountData();
+  await session.clear();
+  queryClient.setQueryData(['truck'], { plate: 'RTD4E19' });
+  await stores.fuelCode.setState({ reservation: { fuelCode: '482915730266' } });
+
+  await session.signIn('other-token');
+
+  expect(queryClient.getQueryData(['truck'])).toBeUndefined();
+  expect(stores.fuelCode.getState().reservation).toBeNull();
+});
+
 test('deletes a token that outlived an uninstall', async () => {
   const { device } = await storeAccountData();
   device.storage.values.clear();

@@ -77,6 +77,30 @@ test('ignores a balance that arrives after sign-out', async () => {
   expect(app.services.stores.account.getState().account).toBeNull();
 });
 
+test('rejects a response that arrives after another driver has signed in', async () => {
+  const response = Promise.withResolvers();
+  const { server, services } = await renderScreen('Home', {
+    responses: { 'GET /truck': () => response.promise },
+  });
+  const request = services.api.get('/truck');
+  await waitFor(() => expect(server.getRequests('GET /truck')).toHaveLength(1));
+  await act(() => services.session.signIn('other-token'));
+
+  response.resolve({ plate: 'RTD4E19' });
+
+  await expect(request).rejects.toMatchObject({ code: 'session_ended' });
+});
+
+test('keeps the stored account after a 200 that is not JSON', async () => {
+  await renderScreen('Home', {
+    account: { availableCents: 7_000 },
+    responses: { 'GET /account': () => new Response('<html>Proxy</html>') },
+  });
+
+  await screen.findByText('Estamos fora do ar.');
+  expect(screen.getByText('R$ 70,00')).toBeOnTheScreen();
+});
+
 test('deletes a fuel code that the server has ended', async () => {
   const { services, refreshData } = await renderScreen('Home', {
     account: { openFuelReservationId: null },

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
+import { pressBeforeRender } from '../../../../test-support/pressBeforeRender';
 import { pressButton } from '../../../../test-support/pressButton';
 import { readStoredText } from '../../../../test-support/readStoredText';
 import { renderScreen } from '../../../../test-support/renderScreen';
@@ -40,6 +41,61 @@ test('stores the idempotency key, and not the PIN, while the request is in fligh
   const [{ headers }] = server.getRequests('POST /payments');
   expect(readStoredText(device)).toContain(headers['idempotency-key']);
   expect(readStoredText(device)).not.toContain('"481629"');
+});
+
+test('pays once when the last digit is pressed twice before a render', async () => {
+  const { user, services } = await renderScreen('SamplePayment', {
+    responses: { 'POST /payments': NO_RESPONSE },
+  });
+  await pressButton(user, 'Confirmar');
+  await enterPin(user, '48162');
+
+  await pressBeforeRender('99');
+
+  expect(services.stores.payments.getState().attempts).toHaveLength(1);
+});
+
+test('keeps every digit of a PIN that is pressed before a render', async () => {
+  const { user, server } = await renderScreen('SamplePayment');
+  await pressButton(user, 'Confirmar');
+
+  await pressBeforeRender('481629');
+
+  await waitFor(() =>
+    expect(server.getRequests('POST /payments')).toMatchObject([{ body: { pin: '481629' } }]),
+  );
+});
+
+test('cannot repeat a payment whose outcome is unknown', async () => {
+  const inFlight = createProblem(409, 'idempotency_key_in_flight');
+  const { user, navigation } = await submitPayment(inFlight, inFlight);
+  await pressButton(user, 'Voltar ao início');
+
+  await act(() => navigation.navigate('SamplePayment'));
+
+  expect(screen.getByText('Um pagamento igual ainda está processando.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirmar' })).toBeDisabled();
+});
+
+test('opens the result although a screen under the form has unsaved changes', async () => {
+  const { user, navigation } = await renderScreen('SampleDraft', {
+    responses: { 'POST /payments': { id: 'payment-1' } },
+  });
+  await act(() => navigation.navigate('SamplePayment'));
+  await pressButton(user, 'Confirmar');
+
+  await enterPin(user, '481629');
+
+  expect(await screen.findByText('Resultado payment-1')).toBeOnTheScreen();
+});
+
+test('removes the sheet while a tapped notification covers its screen', async () => {
+  const { user, device } = await renderScreen('SamplePayment');
+  await pressButton(user, 'Confirmar');
+
+  await act(() => device.controls.tapNotification({ subjectType: 'security' }));
+
+  expect(screen.queryByText('Digite sua senha', { includeHiddenElements: true })).toBeNull();
 });
 
 test('sends nothing when the attempt cannot be stored', async () => {
@@ -90,6 +146,8 @@ test.each([
   ['a transport error', NETWORK_ERROR],
   ['a 5xx', createProblem(500, 'internal_error')],
   ['idempotency_key_in_flight', createProblem(409, 'idempotency_key_in_flight')],
+  ['a 429, which may answer a resent copy', createProblem(429, 'rate_limited')],
+  ['a 200 that is not JSON', () => new Response('<html>Proxy</html>')],
 ])('shows "Processando" after %s', async (_cause, response) => {
   await submitPayment(response);
 

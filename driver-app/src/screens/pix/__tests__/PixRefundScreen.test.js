@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
 import { buildTransaction } from '../../../../test-support/fixtures';
+import { pressBeforeRender } from '../../../../test-support/pressBeforeRender';
 import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { buildReceipt } from '../../../../test-support/statementFixtures';
@@ -47,4 +48,13 @@ test('a fully refunded PIX says so', async () => {
   await renderRefund({ refundedCents: 10_000, refundableCents: 0 });
 
   expect(await screen.findByText('Este Pix já foi devolvido')).toBeOnTheScreen();
+});
+
+test('keeps every digit of an amount that is pressed before a render', async () => {
+  const { user } = await renderRefund({ refundableCents: 6000 });
+  await pressButton(user, 'Outro valor');
+
+  await pressBeforeRender('1250');
+
+  expect(screen.getByRole('button', { name: 'Devolver R$ 12,50' })).toBeOnTheScreen();
 });

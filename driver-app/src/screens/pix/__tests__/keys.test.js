@@ -67,6 +67,17 @@ test('five keys disable registration', async () => {
   expect(await screen.findByRole('button', { name: 'Cadastrar chave' })).toBeDisabled();
 });
 
+test('the confirmation reuses the open modal, since iOS cannot swap two', async () => {
+  const { user } = await renderKeys([buildPixKey()]);
+  await pressButton(user, /99942-5847/);
+  const closeButton = screen.getByRole('button', { name: 'Fechar' });
+
+  await pressButton(user, 'Excluir');
+
+  expect(screen.getByText('Excluir esta chave?')).toBeOnTheScreen();
+  expect(closeButton).toBeOnTheScreen();
+});
+
 test('a key is removed after a confirmation', async () => {
   const { user, server } = await renderKeys([buildPixKey()], { 'DELETE /pix/keys/key-1': null });
   await pressButton(user, /99942-5847/);

@@ -6,7 +6,7 @@ import Toast from 'react-native-toast-message';
 
 import { removePixKey } from '../../../api/pixKeys';
 import BottomSheet from '../../../components/BottomSheet';
-import ConfirmationSheet from '../../../components/ConfirmationSheet';
+import { buildConfirmationProps } from '../../../components/ConfirmationSheet';
 import ListItem from '../../../components/ListItem';
 import ListPanel from '../../../components/ListPanel';
 import { useApiMutation } from '../../../hooks/useApiMutation';
@@ -35,19 +35,18 @@ export default function KeySheet({ pixKey, onClose }) {
   }
 
   if (isConfirmingRemoval) {
-    return (
-      <ConfirmationSheet
-        isVisible
-        isDestructive
-        title="Excluir esta chave?"
-        message={`${pixKey.displayValue} deixa de receber Pix. Os códigos feitos com ela também param de funcionar.`}
-        confirmLabel="Excluir chave"
-        isLoading={removal.isPending}
-        error={removal.error?.title}
-        onConfirm={() => removal.mutate(pixKey.id)}
-        onClose={onClose}
-      />
-    );
+    const confirmationProps = buildConfirmationProps({
+      isVisible: true,
+      isDestructive: true,
+      title: 'Excluir esta chave?',
+      message: `${pixKey.displayValue} deixa de receber Pix. Os códigos feitos com ela também param de funcionar.`,
+      confirmLabel: 'Excluir chave',
+      isLoading: removal.isPending,
+      error: removal.error?.title,
+      onConfirm: () => removal.mutate(pixKey.id),
+      onClose,
+    });
+    return <BottomSheet {...confirmationProps} />;
   }
 
   return (

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import Eye from 'lucide-react-native/icons/eye';
 
@@ -13,6 +12,7 @@ import SegmentedControl from '../../../components/SegmentedControl';
 import TextField from '../../../components/TextField';
 import { useProfile } from '../../../hooks/useProfile';
 import { maskCpf } from '../../../utils/masks';
+import { useStepBack } from '../../onboarding/useStepBack';
 import ContactField from '../../signIn/ContactField';
 import VerificationCodeForm from '../../signIn/VerificationCodeForm';
 import { KEY_TYPES } from './keyTypes';
@@ -49,7 +49,7 @@ function KeyField({ keyType, cpf }) {
 function NewKeyForm({ profile, keys }) {
   const { form, verification, cancelVerification } = useKeyForm(profile, keys);
   const { keyType } = form.values;
-  usePreventRemove(verification !== null, cancelVerification);
+  useStepBack(verification !== null, cancelVerification);
 
   if (verification) {
     return (

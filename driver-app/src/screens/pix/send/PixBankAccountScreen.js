@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -38,7 +37,6 @@ const validationSchema = object({
 
 export default function PixBankAccountScreen({ navigation, route }) {
   const bank = route.params?.bank;
-  const isFocused = useIsFocused();
   const lookup = usePixLookup();
   const form = useFormik({
     initialValues: INITIAL_VALUES,
@@ -113,7 +111,7 @@ export default function PixBankAccountScreen({ navigation, route }) {
           onSubmitEditing={form.submitForm}
         />
       </FormikProvider>
-      <DiscardChangesSheet hasChanges={form.dirty && isFocused} />
+      <DiscardChangesSheet hasChanges={form.dirty} />
     </ScreenLayout>
   );
 }

@@ -35,6 +35,24 @@ test('wipes the token, the account and the fuel code while offline', async () =>
   expect(readStoredText(device)).not.toMatch(/test-token|Marta Prado|482915730266/);
 });
 
+test('stops push notifications while offline', async () => {
+  const { user, device } = await renderComponent(<SignOutButton />, { isOnline: false });
+  await device.push.getToken();
+
+  await signOut(user);
+
+  expect(device.controls.state.isPushRegistered).toBe(false);
+});
+
+test('keeps the session after a 401 that is not from the server', async () => {
+  const { server, refreshData } = await renderScreen('Home');
+  server.setResponse('GET /account', () => new Response('<html>Proxy</html>', { status: 401 }));
+
+  await refreshData();
+
+  expect(screen.getByText('Saldo disponível')).toBeOnTheScreen();
+});
+
 test('warns first while a payment is processing', async () => {
   const { user, services } = await renderComponent(<SignOutButton />, { isOnline: false });
   await act(() => services.stores.payments.setState({ attempts: [{ status: 'unknown' }] }));

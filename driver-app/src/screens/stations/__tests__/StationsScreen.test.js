@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildStation, TRUCK } from '../../../../test-support/fuelFixtures';
 import { pressButton } from '../../../../test-support/pressButton';
@@ -118,6 +118,16 @@ test('explains that location services are off', async () => {
   await renderStations({ preset: { position: null } });
 
   expect(await screen.findByText(/Ligue a localização/)).toBeOnTheScreen();
+});
+
+test('offers to turn location services on after a press, not on each return', async () => {
+  const { user, device } = await renderStations({ preset: { position: null } });
+  await pressButton(user, 'Tentar de novo');
+  await screen.findByText(/Ligue a localização/);
+
+  await act(() => device.controls.setForeground(true));
+
+  expect(device.controls.state.locationPromptCount).toBe(1);
 });
 
 test('offers a retry when the request fails and no copy is stored', async () => {
