@@ -4,6 +4,7 @@ use std::path::PathBuf;
 
 use clap::{Args, Parser, ValueEnum};
 use ipnet::IpNet;
+use jiff::civil::Time;
 use lettre::message::Mailbox;
 use secrecy::{ExposeSecret, SecretString};
 use url::Url;
@@ -67,6 +68,9 @@ pub struct Config {
     /// The institution's eight-character PIX participant code
     #[arg(long, env, value_parser = Ispb::parse)]
     pub institution_ispb: Ispb,
+    /// Brasília time until which the partner clears a bill on the day that it is paid
+    #[arg(long, env, default_value = "13:30")]
+    pub bill_cutoff_time: Time,
 
     /// SMTP address: smtps://user:password@host
     #[arg(long, env, hide_env_values = true)]

@@ -46,13 +46,17 @@ impl CardStatus {
             Self::Active => None,
             Self::Frozen => Some(DeclineReason::CardFrozen),
             Self::Cancelled => Some(DeclineReason::CardCancelled),
-            Self::Requested | Self::Shipped | Self::Inactive => Some(DeclineReason::CardNotActivated),
+            Self::Requested | Self::Shipped | Self::Inactive => {
+                Some(DeclineReason::CardNotActivated)
+            }
         }
     }
 }
 
 /// A shipment only moves to a later variant.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "card_shipping_status", rename_all = "snake_case")]
 pub enum ShippingStatus {

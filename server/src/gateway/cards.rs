@@ -48,7 +48,9 @@ pub async fn issue_card(gateway: &Gateway, card_id: Uuid, order: &CardOrder) -> 
 #[utoipa::path(delete, path = "/cards/{cardId}", tag = "cards", params(("cardId" = Uuid, Path)),
     responses((status = NO_CONTENT)))]
 pub async fn cancel_card(gateway: &Gateway, card_id: Uuid) -> Result<()> {
-    send_request(gateway.build_request(Method::DELETE, &format!("/cards/{card_id}"))).await.map(drop)
+    send_request(gateway.build_request(Method::DELETE, &format!("/cards/{card_id}")))
+        .await
+        .map(drop)
 }
 
 /// Get the number, expiry date and security code of a virtual card

@@ -16,7 +16,12 @@ pub async fn notify_driver(work: &mut UnitOfWork, notification: NewNotification)
 }
 
 /// Notifies the driver of a change that an intruder could have made, such as a sign-in.
-pub async fn notify_account_change(work: &mut UnitOfWork, account_id: Uuid, title: &str, body: &str) -> Result<()> {
+pub async fn notify_account_change(
+    work: &mut UnitOfWork,
+    account_id: Uuid,
+    title: &str,
+    body: &str,
+) -> Result<()> {
     notify_account_subject(work, account_id, NotificationSubject::Security, title, body).await
 }
 

@@ -50,7 +50,10 @@ pub async fn export_identity_reviews(
     .await
 }
 
-pub async fn export_fuel_orders(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<Vec<Value>> {
+pub async fn export_fuel_orders(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Vec<Value>> {
     sqlx::query_scalar!(
         r#"SELECT jsonb_build_object(
                'stationName', (SELECT name FROM stations WHERE stations.id = station_id),
@@ -66,7 +69,10 @@ pub async fn export_fuel_orders(connection: &mut PgConnection, account_id: Uuid)
 }
 
 /// Omits what the app hides too: unanswered system tickets, and system tickets' descriptions.
-pub async fn export_tickets(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<Vec<Value>> {
+pub async fn export_tickets(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Vec<Value>> {
     sqlx::query_scalar!(
         r#"SELECT jsonb_build_object(
                'protocolNumber', protocol_number::text, 'status', status, 'createdAt', created_at,

@@ -104,10 +104,18 @@ pub async fn update_status(
     Ok(())
 }
 
-pub async fn set_expiry(connection: &mut PgConnection, review_id: Uuid, expires_at: Timestamp) -> sqlx::Result<()> {
-    sqlx::query!("UPDATE identity_reviews SET expires_at = $2 WHERE id = $1", review_id, expires_at.to_sqlx())
-        .execute(connection)
-        .await?;
+pub async fn set_expiry(
+    connection: &mut PgConnection,
+    review_id: Uuid,
+    expires_at: Timestamp,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE identity_reviews SET expires_at = $2 WHERE id = $1",
+        review_id,
+        expires_at.to_sqlx()
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

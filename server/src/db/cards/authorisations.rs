@@ -123,7 +123,10 @@ pub async fn list_recent_authorisations(
     .await
 }
 
-pub async fn sum_open_holds(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<Cents> {
+pub async fn sum_open_holds(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Cents> {
     sqlx::query_scalar!(
         r#"SELECT COALESCE(sum(amount_cents), 0)::bigint AS "total!: Cents"
            FROM card_authorisations WHERE account_id = $1 AND hold_id IS NOT NULL"#,
@@ -137,12 +140,21 @@ pub async fn list_expired_holds(
     connection: &mut PgConnection,
     current_time: Timestamp,
 ) -> sqlx::Result<Vec<CardAuthorisation>> {
-    select_authorisations!("WHERE expires_at <= $1 ORDER BY expires_at LIMIT $2", current_time.to_sqlx(), BATCH_SIZE)
-        .fetch_all(connection)
-        .await
+    select_authorisations!(
+        "WHERE expires_at <= $1 ORDER BY expires_at LIMIT $2",
+        current_time.to_sqlx(),
+        BATCH_SIZE
+    )
+    .fetch_all(connection)
+    .await
 }
 
 /// Returns every authorisation of the account, oldest first.
-pub async fn list_all_authorisations(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<Vec<CardAuthorisation>> {
-    select_authorisations!("WHERE account_id = $1 ORDER BY created_at", account_id).fetch_all(connection).await
+pub async fn list_all_authorisations(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Vec<CardAuthorisation>> {
+    select_authorisations!("WHERE account_id = $1 ORDER BY created_at", account_id)
+        .fetch_all(connection)
+        .await
 }

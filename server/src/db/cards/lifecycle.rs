@@ -59,19 +59,28 @@ pub async fn find_card(connection: &mut PgConnection, card_id: Uuid) -> sqlx::Re
     select_cards!("WHERE id = $1", card_id).fetch_optional(connection).await
 }
 
-pub async fn find_replacement(connection: &mut PgConnection, card_id: Uuid) -> sqlx::Result<Option<Card>> {
+pub async fn find_replacement(
+    connection: &mut PgConnection,
+    card_id: Uuid,
+) -> sqlx::Result<Option<Card>> {
     select_cards!("WHERE replaced_card_id = $1", card_id).fetch_optional(connection).await
 }
 
 /// Returns the cards that are not cancelled, the virtual one first.
-pub async fn list_current_cards(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<Vec<Card>> {
+pub async fn list_current_cards(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Vec<Card>> {
     select_cards!("WHERE account_id = $1 AND status <> 'cancelled' ORDER BY kind", account_id)
         .fetch_all(connection)
         .await
 }
 
 /// Returns every card of the account, newest first.
-pub async fn list_all_cards(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<Vec<Card>> {
+pub async fn list_all_cards(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<Vec<Card>> {
     select_cards!("WHERE account_id = $1 ORDER BY created_at DESC, id DESC", account_id)
         .fetch_all(connection)
         .await
@@ -94,17 +103,27 @@ pub async fn count_cards_since(
     .await
 }
 
-pub async fn update_status(connection: &mut PgConnection, card_id: Uuid, status: CardStatus) -> sqlx::Result<()> {
+pub async fn update_status(
+    connection: &mut PgConnection,
+    card_id: Uuid,
+    status: CardStatus,
+) -> sqlx::Result<()> {
     sqlx::query!("UPDATE cards SET status = $2 WHERE id = $1", card_id, status as CardStatus)
         .execute(connection)
         .await?;
     Ok(())
 }
 
-pub async fn freeze_active_cards(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("UPDATE cards SET status = 'frozen' WHERE account_id = $1 AND status = 'active'", account_id)
-        .execute(connection)
-        .await?;
+pub async fn freeze_active_cards(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE cards SET status = 'frozen' WHERE account_id = $1 AND status = 'active'",
+        account_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 
@@ -128,7 +147,10 @@ pub async fn cancel_cards(
 }
 
 /// Never moves the shipping status backwards, and keeps a field that `shipment` omits.
-pub async fn save_shipment(connection: &mut PgConnection, shipment: &CardShipment) -> sqlx::Result<()> {
+pub async fn save_shipment(
+    connection: &mut PgConnection,
+    shipment: &CardShipment,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE cards
          SET shipping_status = GREATEST(shipping_status, $2), carrier = COALESCE($3, carrier),

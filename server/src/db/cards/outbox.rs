@@ -26,7 +26,11 @@ pub async fn claim_due_cards(
 }
 
 /// Activates a virtual card. A card that was cancelled meanwhile stays in the outbox.
-pub async fn finish_issuance(connection: &mut PgConnection, card_id: Uuid, last4: &str) -> sqlx::Result<()> {
+pub async fn finish_issuance(
+    connection: &mut PgConnection,
+    card_id: Uuid,
+    last4: &str,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE cards
          SET last4 = $2, next_sync_at = NULL,

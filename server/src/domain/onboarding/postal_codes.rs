@@ -24,7 +24,11 @@ pub struct PostalCodeRange {
 pub fn parse_postal_codes(csv_bytes: &[u8]) -> anyhow::Result<Vec<PostalCodeRange>> {
     let text = decode_text(csv_bytes);
     for delimiter in DELIMITERS {
-        let reader = ReaderBuilder::new().delimiter(delimiter).has_headers(false).flexible(true).from_reader(text.as_bytes());
+        let reader = ReaderBuilder::new()
+            .delimiter(delimiter)
+            .has_headers(false)
+            .flexible(true)
+            .from_reader(text.as_bytes());
         let mut rows = reader.into_records();
         let mut leading_rows = rows.by_ref().take(HEADER_SEARCH_ROWS).flatten();
         if let Some(columns) = leading_rows.find_map(|row| PostalCodeColumns::from_header(&row)) {
@@ -58,7 +62,10 @@ impl PostalCodeColumns {
         })
     }
 
-    fn parse_rows(&self, rows: impl Iterator<Item = csv::Result<StringRecord>>) -> anyhow::Result<Vec<PostalCodeRange>> {
+    fn parse_rows(
+        &self,
+        rows: impl Iterator<Item = csv::Result<StringRecord>>,
+    ) -> anyhow::Result<Vec<PostalCodeRange>> {
         let mut ranges = Vec::new();
         for row in rows {
             let row = row?;
@@ -71,9 +78,8 @@ impl PostalCodeColumns {
     }
 
     fn parse_row(&self, cells: &StringRecord) -> anyhow::Result<PostalCodeRange> {
-        let get_cell = |index: usize| {
-            cells.get(index).map(clean_single_line).filter(|cell| !cell.is_empty())
-        };
+        let get_cell =
+            |index: usize| cells.get(index).map(clean_single_line).filter(|cell| !cell.is_empty());
         let first_cep = parse_cep(&get_cell(self.first_cep).context("cep is empty")?)?;
         let last_cep =
             self.last_cep.and_then(get_cell).map_or(Ok(first_cep), |cell| parse_cep(&cell))?;
@@ -104,7 +110,10 @@ mod tests {
         let excel_text = "Base de CEPs;;\r\n;;\r\nCEP;Município;Bairro\r\n1310100;São Paulo ;Consolação\r\n;;\r\n";
         let (excel_file, ..) = encoding_rs::WINDOWS_1252.encode(excel_text);
 
-        assert_eq!(parse_postal_codes(&excel_file).unwrap(), parse_postal_codes(clean_file.as_bytes()).unwrap());
+        assert_eq!(
+            parse_postal_codes(&excel_file).unwrap(),
+            parse_postal_codes(clean_file.as_bytes()).unwrap()
+        );
     }
 
     #[test]

@@ -25,7 +25,8 @@ impl TryFrom<String> for ProcessorId {
     type Error = String;
 
     fn try_from(id: String) -> Result<Self, String> {
-        if (1..=MAX_ID_BYTES).contains(&id.len()) && id.bytes().all(|byte| byte.is_ascii_graphic()) {
+        if (1..=MAX_ID_BYTES).contains(&id.len()) && id.bytes().all(|byte| byte.is_ascii_graphic())
+        {
             return Ok(Self(id));
         }
         Err(format!("an id must have 1 to {MAX_ID_BYTES} visible ASCII characters"))

@@ -4,6 +4,7 @@ use utoipa::ToSchema;
 use super::fuel_details::FuelReceiptDetails;
 use super::page::StatementDay;
 use crate::domain::cents::Cents;
+use crate::schemas::bills::Bill;
 use crate::schemas::cards::overview::CardReceiptDetails;
 use crate::schemas::transaction::{Counterparty, Transaction};
 
@@ -17,6 +18,8 @@ pub struct Receipt {
     /// The cause of a `failed` status, in Portuguese.
     #[serde(skip_serializing_if = "Option::is_none")]
     pub failure_reason: Option<String>,
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub bill: Option<Bill>,
     #[serde(skip_serializing_if = "Option::is_none")]
     pub card: Option<CardReceiptDetails>,
     #[serde(skip_serializing_if = "Option::is_none")]

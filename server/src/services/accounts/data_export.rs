@@ -4,7 +4,8 @@ use uuid::Uuid;
 use super::profile::get_profile;
 use crate::db;
 use crate::db::accounts::data_export::{
-    export_fuel_orders, export_identity_reviews, export_notifications, export_tickets, export_transactions,
+    export_fuel_orders, export_identity_reviews, export_notifications, export_tickets,
+    export_transactions,
 };
 use crate::error::Result;
 use crate::schemas::secret::Secret;
@@ -25,6 +26,7 @@ pub async fn export_driver_data(state: &AppState, account_id: Uuid, pin: &Secret
         "transactions": export_transactions(connection, account_id).await?,
         "pixKeys": pix::keys::list_keys(connection, account_id).await?,
         "pixLimits": pix::limits::get_limits(connection, account_id, state.clock.now()).await?,
+        "bills": db::bills::records::export_bills(connection, account_id).await?,
         "truck": db::fuel::trucks::find_truck(connection, account_id).await?,
         "fuelOrders": export_fuel_orders(connection, account_id).await?,
         "tickets": export_tickets(connection, account_id).await?,

@@ -56,7 +56,9 @@ pub(super) async fn reject_review(
             update_kyc_status(work, account, KycStatus::Rejected).await?;
             (NotificationSubject::Account, "Seu cadastro precisa de ajuste")
         }
-        ReviewKind::PinRecovery => (NotificationSubject::PinRecovery, "Troca de senha não liberada"),
+        ReviewKind::PinRecovery => {
+            (NotificationSubject::PinRecovery, "Troca de senha não liberada")
+        }
     };
     notify_account_subject(work, account.id, subject, title, reason).await
 }

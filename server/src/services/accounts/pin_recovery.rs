@@ -53,7 +53,11 @@ pub async fn request_recovery(
     Ok(work.commit().await?)
 }
 
-pub async fn get_recovery(connection: &mut PgConnection, session: &Session, current_time: Timestamp) -> Result<PinRecovery> {
+pub async fn get_recovery(
+    connection: &mut PgConnection,
+    session: &Session,
+    current_time: Timestamp,
+) -> Result<PinRecovery> {
     let Some(review) = find_recovery_review(connection, session, current_time).await? else {
         return Ok(PinRecovery::default());
     };
@@ -107,6 +111,8 @@ async fn find_recovery_review(
 ) -> Result<Option<Review>> {
     let account_id = require_account_id(session)?;
     let kind = ReviewKind::PinRecovery;
-    let review = identity_reviews::find_latest_review(connection, account_id, kind, Some(session.id)).await?;
+    let review =
+        identity_reviews::find_latest_review(connection, account_id, kind, Some(session.id))
+            .await?;
     Ok(review.filter(|review| review.expires_at.is_none_or(|time| time.to_jiff() > current_time)))
 }

@@ -44,7 +44,8 @@ pub async fn set_account_blocked(
         return Ok(());
     }
     update_status(&mut work, &mut account, status).await?;
-    notify_account_subject(&mut work, account_id, NotificationSubject::Account, title, body).await?;
+    notify_account_subject(&mut work, account_id, NotificationSubject::Account, title, body)
+        .await?;
     record_audit_entry(&mut work, entry).await?;
     Ok(work.commit().await?)
 }

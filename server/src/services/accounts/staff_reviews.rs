@@ -15,9 +15,9 @@ use crate::schemas::accounts::identity::{ReviewKind, ReviewStatus};
 use crate::schemas::accounts::staff::{IdentityReview, ReviewPhoto};
 use crate::schemas::audit::{AuditAction, NewAuditEntry};
 use crate::services::audit::record_audit_entry;
+use crate::services::cards::outbox::issue_cards_with_timeout;
 use crate::services::ledger::LockedAccount;
 use crate::services::text_input::require_reason;
-use crate::services::cards::outbox::issue_cards_with_timeout;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 

@@ -1,10 +1,10 @@
 use crate::db::sessions::Session;
 use crate::domain::session::{SessionEndReason, SessionScope};
 use crate::error::Result;
+use crate::services::cards::controls::freeze_all_cards;
 use crate::services::fuel::reservations::cancel_open_reservation;
 use crate::services::notifications::notify_account_change;
 use crate::services::sessions::{end_sessions, lock_session_account, require_account_id};
-use crate::services::cards::controls::freeze_all_cards;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 

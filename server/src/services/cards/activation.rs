@@ -18,7 +18,11 @@ use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
 /// Sets the card PIN first, so that an active card always has one. A retry returns the card.
-pub async fn activate_card(state: &AppState, account_id: Uuid, request: &CardActivation) -> Result<Card> {
+pub async fn activate_card(
+    state: &AppState,
+    account_id: Uuid,
+    request: &CardActivation,
+) -> Result<Card> {
     let card_pin = parse_card_pin(&request.card_pin)?;
     verify_pin(state, account_id, &request.pin).await?;
     let card = get_physical_card(state, account_id, request.card_id).await?;
@@ -40,7 +44,11 @@ pub async fn activate_card(state: &AppState, account_id: Uuid, request: &CardAct
     Ok(card)
 }
 
-pub async fn change_card_pin(state: &AppState, account_id: Uuid, request: &CardPinChange) -> Result<()> {
+pub async fn change_card_pin(
+    state: &AppState,
+    account_id: Uuid,
+    request: &CardPinChange,
+) -> Result<()> {
     let card_pin = parse_card_pin(&request.card_pin)?;
     verify_pin(state, account_id, &request.pin).await?;
     let card = get_physical_card(state, account_id, request.card_id).await?;
@@ -65,7 +73,9 @@ async fn get_physical_card(state: &AppState, account_id: Uuid, card_id: Uuid) ->
 fn parse_card_pin(card_pin: &Secret) -> Result<&str> {
     let digits = card_pin.expose_secret();
     if !is_four_digits(digits) {
-        return Err(Problem::from_invalid_field("cardPin", "A senha do cartão tem 4 números.").into());
+        return Err(
+            Problem::from_invalid_field("cardPin", "A senha do cartão tem 4 números.").into()
+        );
     }
     validate_digit_pattern(digits).or_invalid_field("cardPin")?;
     Ok(digits)

@@ -5,7 +5,9 @@ use jiff_sqlx::ToSqlx;
 use uuid::Uuid;
 
 use super::notices::build_authorisation_notification;
-use crate::db::cards::authorisations::{claim_authorisation, find_authorisation, save_ended_authorisation};
+use crate::db::cards::authorisations::{
+    claim_authorisation, find_authorisation, save_ended_authorisation,
+};
 use crate::domain::cards::{AuthorisationStatus, CardStatus, DeclineReason, HOLD_DURATION};
 use crate::domain::cents::Cents;
 use crate::error::{Result, require_valid_amount};
@@ -18,7 +20,10 @@ use crate::state::AppState;
 
 /// Nearly every request is approved, so the approval is stored with the lock and amended for a
 /// decline. An approval then takes three statements: the claim, the hold and the notification.
-pub async fn authorise_operation(state: &AppState, request: &CardAuthorisationRequest) -> Result<CardDecision> {
+pub async fn authorise_operation(
+    state: &AppState,
+    request: &CardAuthorisationRequest,
+) -> Result<CardDecision> {
     let operation = &request.operation;
     require_valid_amount("amountCents", operation.amount_cents)?;
 
@@ -29,15 +34,18 @@ pub async fn authorise_operation(state: &AppState, request: &CardAuthorisationRe
         expires_at: Some((work.current_time + HOLD_DURATION).to_sqlx()),
         ..build_authorisation(operation, AuthorisationStatus::Held, work.current_time)
     };
-    let Some((mut account, card_status)) = claim_authorisation(&mut work, &authorisation).await? else {
+    let Some((mut account, card_status)) = claim_authorisation(&mut work, &authorisation).await?
+    else {
         let stored = find_authorisation(&mut work, operation.card_id, &authorisation.id).await?;
-        let reason = stored.map_or(Some(DeclineReason::CardNotFound), |stored| stored.decline_reason);
+        let reason =
+            stored.map_or(Some(DeclineReason::CardNotFound), |stored| stored.decline_reason);
         return Ok(reason.into());
     };
 
     authorisation.decline_reason = find_decline_reason(request, &account, card_status);
     if authorisation.decline_reason.is_none() {
-        ledger::create_hold_with_id(&mut work, &mut account, hold_id, operation.amount_cents).await?;
+        ledger::create_hold_with_id(&mut work, &mut account, hold_id, operation.amount_cents)
+            .await?;
     } else {
         authorisation.status = AuthorisationStatus::Declined;
         save_ended_authorisation(&mut work, account.id, &authorisation).await?;

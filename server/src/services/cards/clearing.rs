@@ -3,7 +3,9 @@
 
 use super::authorisation::build_authorisation;
 use super::lock_card_account;
-use super::notices::{build_capture_notification, build_refund_notification, build_shortfall_ticket};
+use super::notices::{
+    build_capture_notification, build_refund_notification, build_shortfall_ticket,
+};
 use crate::db::cards::authorisations::{find_authorisation, save_ended_authorisation};
 use crate::db::cards::receipts::insert_receipt_details;
 use crate::db::webhook_decisions::claim_decision;
@@ -29,9 +31,10 @@ pub async fn apply_capture(state: &AppState, capture: &CardCapture) -> Result<()
     }
 
     let status = AuthorisationStatus::Captured;
-    let mut authorisation = find_authorisation(&mut work, operation.card_id, operation.authorisation_id.as_str())
-        .await?
-        .unwrap_or_else(|| build_authorisation(operation, status, work.current_time));
+    let mut authorisation =
+        find_authorisation(&mut work, operation.card_id, operation.authorisation_id.as_str())
+            .await?
+            .unwrap_or_else(|| build_authorisation(operation, status, work.current_time));
     if let Some(hold_id) = authorisation.hold_id {
         ledger::capture_hold(&mut work, &mut account, hold_id).await?;
     }
@@ -66,7 +69,9 @@ pub async fn apply_refund(state: &AppState, refund: &CardRefund) -> Result<()> {
         return Ok(());
     }
 
-    let authorisation = find_authorisation(&mut work, operation.card_id, operation.authorisation_id.as_str()).await?;
+    let authorisation =
+        find_authorisation(&mut work, operation.card_id, operation.authorisation_id.as_str())
+            .await?;
     let credit = NewTransaction {
         original_transaction_id: authorisation.and_then(|stored| stored.transaction_id),
         ..build_transaction(operation, TransactionType::Refund, Direction::In)
@@ -78,14 +83,27 @@ pub async fn apply_refund(state: &AppState, refund: &CardRefund) -> Result<()> {
 }
 
 /// Returns false if `event_id` has been applied before.
-async fn claim_event(work: &mut UnitOfWork, event_type: &str, event_id: &ProcessorId) -> Result<bool> {
+async fn claim_event(
+    work: &mut UnitOfWork,
+    event_type: &str,
+    event_id: &ProcessorId,
+) -> Result<bool> {
     let current_time = work.current_time;
     Ok(claim_decision(work, event_type, event_id.as_str(), &true, current_time).await?.is_none())
 }
 
-fn build_transaction(operation: &CardOperation, transaction_type: TransactionType, direction: Direction) -> NewTransaction {
+fn build_transaction(
+    operation: &CardOperation,
+    transaction_type: TransactionType,
+    direction: Direction,
+) -> NewTransaction {
     NewTransaction {
         counterparty: Counterparty::from_name(operation.merchant_name.as_str()),
-        ..NewTransaction::new(transaction_type, direction, operation.amount_cents, SystemAccount::CARD)
+        ..NewTransaction::new(
+            transaction_type,
+            direction,
+            operation.amount_cents,
+            SystemAccount::CARD,
+        )
     }
 }

@@ -23,7 +23,11 @@ pub async fn freeze_card(state: &AppState, account_id: Uuid, card_id: Uuid) -> R
     commit_status(work, card, CardStatus::Frozen).await
 }
 
-pub async fn unfreeze_card(state: &AppState, account_id: Uuid, request: &CardReferenceWithPin) -> Result<Card> {
+pub async fn unfreeze_card(
+    state: &AppState,
+    account_id: Uuid,
+    request: &CardReferenceWithPin,
+) -> Result<Card> {
     verify_pin(state, account_id, &request.pin).await?;
 
     let mut work = UnitOfWork::begin(state).await?;

@@ -3,7 +3,9 @@
 use super::authorisation::build_authorisation;
 use super::lock_card_account;
 use super::notices::build_release_notification;
-use crate::db::cards::authorisations::{find_authorisation, list_expired_holds, save_ended_authorisation};
+use crate::db::cards::authorisations::{
+    find_authorisation, list_expired_holds, save_ended_authorisation,
+};
 use crate::domain::cards::{AuthorisationStatus, DeclineReason};
 use crate::error::{OrNotFound, Result, require_valid_amount};
 use crate::schemas::cards::overview::CardAuthorisation;
@@ -20,7 +22,9 @@ pub async fn reverse_authorisation(state: &AppState, operation: &CardOperation) 
     let mut work = UnitOfWork::begin(state).await?;
     let mut account = lock_card_account(&mut work, operation.card_id).await?;
     let status = AuthorisationStatus::Reversed;
-    match find_authorisation(&mut work, operation.card_id, operation.authorisation_id.as_str()).await? {
+    match find_authorisation(&mut work, operation.card_id, operation.authorisation_id.as_str())
+        .await?
+    {
         Some(stored) => release_open_hold(&mut work, &mut account, stored, status).await?,
         None => {
             let authorisation = CardAuthorisation {
@@ -34,12 +38,14 @@ pub async fn reverse_authorisation(state: &AppState, operation: &CardOperation) 
 }
 
 pub async fn expire_card_holds(state: &AppState) -> Result<usize> {
-    let expired_holds = list_expired_holds(&mut *state.pool.acquire().await?, state.clock.now()).await?;
+    let expired_holds =
+        list_expired_holds(&mut *state.pool.acquire().await?, state.clock.now()).await?;
     for CardAuthorisation { card_id, id, .. } in &expired_holds {
         let mut work = UnitOfWork::begin(state).await?;
         let mut account = lock_card_account(&mut work, *card_id).await?;
         // A capture or another replica may have ended the hold since it was listed.
-        let stored = find_authorisation(&mut work, *card_id, id).await?.or_not_found("authorisation")?;
+        let stored =
+            find_authorisation(&mut work, *card_id, id).await?.or_not_found("authorisation")?;
         release_open_hold(&mut work, &mut account, stored, AuthorisationStatus::Expired).await?;
         work.commit().await?;
     }

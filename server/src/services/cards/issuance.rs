@@ -45,13 +45,19 @@ pub(super) async fn cancel_card(work: &mut UnitOfWork, card: &Card) -> Result<()
 }
 
 /// A retry with the same address returns the card that is on its way.
-pub async fn request_physical_card(state: &AppState, account_id: Uuid, address: &Address) -> Result<Card> {
+pub async fn request_physical_card(
+    state: &AppState,
+    account_id: Uuid,
+    address: &Address,
+) -> Result<Card> {
     let address = address.normalise("address.")?;
     let mut work = UnitOfWork::begin(state).await?;
     ledger::require_active(&ledger::lock_account(&mut work, account_id).await?)?;
     let cards = lifecycle::list_current_cards(&mut work, account_id).await?;
     if let Some(card) = cards.into_iter().find(|card| card.kind == CardKind::Physical) {
-        if card.status.is_awaiting_activation() && card.delivery_address.as_deref() == Some(&address) {
+        if card.status.is_awaiting_activation()
+            && card.delivery_address.as_deref() == Some(&address)
+        {
             return Ok(card);
         }
         let detail = format!("physical card {} is not cancelled", card.id);
@@ -63,7 +69,11 @@ pub async fn request_physical_card(state: &AppState, account_id: Uuid, address: 
 }
 
 /// Cancels the card and creates another of its kind. A retry returns the same replacement.
-pub async fn replace_card(state: &AppState, account_id: Uuid, request: CardReplacement) -> Result<Card> {
+pub async fn replace_card(
+    state: &AppState,
+    account_id: Uuid,
+    request: CardReplacement,
+) -> Result<Card> {
     verify_pin(state, account_id, &request.pin).await?;
 
     let mut work = UnitOfWork::begin(state).await?;
@@ -98,7 +108,8 @@ async fn create_card(
     };
     let window_start = work.current_time - LIMIT_WINDOW;
     if lifecycle::count_cards_since(work, account_id, kind, window_start).await? >= max_card_count {
-        let detail = format!("the account has {max_card_count} {kind:?} cards since {window_start}");
+        let detail =
+            format!("the account has {max_card_count} {kind:?} cards since {window_start}");
         return Err(CARD_LIMIT_REACHED.with_detail(detail).into());
     }
     let card = NewCard {

@@ -35,8 +35,15 @@ async fn lock_card_account(work: &mut UnitOfWork, card_id: Uuid) -> Result<Locke
     ledger::lock_account(work, account_id).await
 }
 
-async fn get_own_card(work: &mut UnitOfWork, account: &LockedAccount, card_id: Uuid) -> Result<Card> {
-    find_card(work, card_id).await?.filter(|card| card.account_id == account.id).or_not_found("card")
+async fn get_own_card(
+    work: &mut UnitOfWork,
+    account: &LockedAccount,
+    card_id: Uuid,
+) -> Result<Card> {
+    find_card(work, card_id)
+        .await?
+        .filter(|card| card.account_id == account.id)
+        .or_not_found("card")
 }
 
 /// Locks the account, which must be active, and returns its card.

@@ -9,7 +9,10 @@ use crate::schemas::notifications::{NewNotification, NotificationCategory, Notif
 use crate::schemas::tickets::{NewTicket, TicketKind};
 use crate::schemas::transaction::Transaction;
 
-pub fn build_authorisation_notification(account_id: Uuid, authorisation: &CardAuthorisation) -> NewNotification {
+pub fn build_authorisation_notification(
+    account_id: Uuid,
+    authorisation: &CardAuthorisation,
+) -> NewNotification {
     let title = match (authorisation.kind, authorisation.decline_reason) {
         (CardOperationKind::Purchase, None) => "Compra aprovada",
         (CardOperationKind::Purchase, Some(_)) => "Compra recusada",
@@ -24,9 +27,14 @@ pub fn build_authorisation_notification(account_id: Uuid, authorisation: &CardAu
     build_card_notification(account_id, authorisation.card_id, title, &body)
 }
 
-pub fn build_release_notification(account_id: Uuid, authorisation: &CardAuthorisation) -> NewNotification {
-    let (merchant_name, amount) = (&authorisation.merchant_name, authorisation.amount_cents.format_brl());
-    let body = format!("{merchant_name}: a cobrança não foi confirmada. {amount} de volta no seu saldo.");
+pub fn build_release_notification(
+    account_id: Uuid,
+    authorisation: &CardAuthorisation,
+) -> NewNotification {
+    let (merchant_name, amount) =
+        (&authorisation.merchant_name, authorisation.amount_cents.format_brl());
+    let body =
+        format!("{merchant_name}: a cobrança não foi confirmada. {amount} de volta no seu saldo.");
     build_card_notification(account_id, authorisation.card_id, "Reserva do cartão liberada", &body)
 }
 
@@ -48,8 +56,12 @@ pub fn build_refund_notification(credit: &Transaction) -> NewNotification {
 
 pub fn build_shipment_notification(card: &Card, status: ShippingStatus) -> NewNotification {
     let (title, body) = match status {
-        ShippingStatus::Preparing | ShippingStatus::Shipped => ("Seu cartão está a caminho", "Acompanhe a entrega pelo app."),
-        ShippingStatus::Delivered => ("Seu cartão chegou", "Ative pelo app quando estiver com ele em mãos."),
+        ShippingStatus::Preparing | ShippingStatus::Shipped => {
+            ("Seu cartão está a caminho", "Acompanhe a entrega pelo app.")
+        }
+        ShippingStatus::Delivered => {
+            ("Seu cartão chegou", "Ative pelo app quando estiver com ele em mãos.")
+        }
         ShippingStatus::Returned => (
             "Não deu para entregar seu cartão",
             "Ele voltou e foi cancelado. Confira o endereço e peça outro, sem custo.",
@@ -92,14 +104,21 @@ fn explain_decline(reason: DeclineReason) -> &'static str {
         DeclineReason::CardNotActivated => "O cartão ainda não foi ativado. Ative pelo app.",
         DeclineReason::CardFrozen => "O cartão está bloqueado. Se foi você, desbloqueie pelo app.",
         DeclineReason::AccountNotActive => "Sua conta está bloqueada. Fale com o atendimento.",
-        DeclineReason::IncorrectCardPin => "A senha do cartão estava errada. Você pode trocar pelo app.",
+        DeclineReason::IncorrectCardPin => {
+            "A senha do cartão estava errada. Você pode trocar pelo app."
+        }
         DeclineReason::IncorrectCardDetails => "A validade ou o código de segurança não confere.",
         DeclineReason::InsufficientFunds => "Saldo insuficiente.",
         DeclineReason::AlreadyReversed => "O estabelecimento cancelou a operação.",
     }
 }
 
-fn build_card_notification(account_id: Uuid, card_id: Uuid, title: &str, body: &str) -> NewNotification {
+fn build_card_notification(
+    account_id: Uuid,
+    card_id: Uuid,
+    title: &str,
+    body: &str,
+) -> NewNotification {
     NewNotification {
         account_id,
         category: NotificationCategory::Card,
@@ -110,7 +129,11 @@ fn build_card_notification(account_id: Uuid, card_id: Uuid, title: &str, body: &
     }
 }
 
-fn build_transaction_notification(transaction: &Transaction, title: &str, body: String) -> NewNotification {
+fn build_transaction_notification(
+    transaction: &Transaction,
+    title: &str,
+    body: String,
+) -> NewNotification {
     NewNotification {
         account_id: transaction.account_id,
         category: NotificationCategory::Card,

@@ -37,7 +37,8 @@ pub async fn issue_cards_with_timeout(state: &AppState, account_id: Uuid) {
 pub async fn sync_due_cards(state: &AppState) -> Result<usize> {
     let current_time = state.clock.now();
     let retry_at = current_time + RETRY_DELAY;
-    let card_ids = outbox::claim_due_cards(&mut *state.pool.acquire().await?, current_time, retry_at).await?;
+    let card_ids =
+        outbox::claim_due_cards(&mut *state.pool.acquire().await?, current_time, retry_at).await?;
     let results = join_all(card_ids.iter().map(|card_id| sync_card(state, *card_id))).await;
     for (card_id, result) in card_ids.iter().zip(results) {
         if let Err(error) = result {
@@ -48,7 +49,8 @@ pub async fn sync_due_cards(state: &AppState) -> Result<usize> {
 }
 
 async fn issue_requested_cards(state: &AppState, account_id: Uuid) -> Result<()> {
-    let cards = lifecycle::list_current_cards(&mut *state.pool.acquire().await?, account_id).await?;
+    let cards =
+        lifecycle::list_current_cards(&mut *state.pool.acquire().await?, account_id).await?;
     for card in cards {
         if card.issued_last4.is_none() {
             issue_card(state, card).await?;

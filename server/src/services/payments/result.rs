@@ -8,6 +8,7 @@ use crate::error::{OrNotFound, Result};
 use crate::schemas::notifications::{NewNotification, NotificationCategory, NotificationSubject};
 use crate::schemas::payments::{PaymentResult, PaymentStatus};
 use crate::schemas::transaction::Transaction;
+use crate::services::bills::payments::apply_bill_result;
 use crate::services::ledger;
 use crate::services::notifications::notify_driver;
 use crate::services::unit_of_work::UnitOfWork;
@@ -46,6 +47,9 @@ pub async fn apply_payment_result(
     } else {
         db::transactions::update_status(&mut work, transaction_id, TransactionStatus::Completed)
             .await?;
+    }
+    if payment.instruction["kind"] == "bill" {
+        apply_bill_result(&mut work, &account, transaction_id, rejection_reason).await?;
     }
     Ok(work.commit().await?)
 }

@@ -20,11 +20,8 @@ use crate::services::payments::outbox::{enqueue_payment, submit_with_timeout};
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
-const LOOKUP_NOT_FOUND: Refusal = Refusal::new(
-    404,
-    "lookup_not_found",
-    "Esta consulta venceu. Confira os dados de novo.",
-);
+const LOOKUP_NOT_FOUND: Refusal =
+    Refusal::new(404, "lookup_not_found", "Esta consulta venceu. Confira os dados de novo.");
 const RECIPIENT_UNAVAILABLE: Refusal =
     Refusal::new(422, "recipient_unavailable", "A conta de destino não pode receber Pix agora.");
 

@@ -2,6 +2,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::receipt_token::ReceiptToken;
+use crate::db::bills::records::list_bills_by_transaction;
 use crate::db::cards::receipts::list_card_details;
 use crate::db::pix::refunds::sum_refunds;
 use crate::db::statement::fuel_details::list_fuel_details;
@@ -34,6 +35,7 @@ pub async fn load_receipts(
     let holder = receipts::get_account_holder(connection, account_id).await?;
     let refund_totals = sum_refunds(connection, &ids).await?;
     let mut failure_reasons = receipts::list_failure_reasons(connection, &ids).await?;
+    let mut bills = list_bills_by_transaction(connection, &ids).await?;
     let mut card_details = list_card_details(connection, &ids).await?;
     let mut fuel_details = list_fuel_details(connection, &ids).await?;
 
@@ -63,6 +65,7 @@ pub async fn load_receipts(
                 calculate_refundable_amount(&transaction, refunded, state.clock.now())
             }),
             failure_reason: failure_reasons.remove(&transaction.id),
+            bill: bills.remove(&transaction.id),
             card: card_details.remove(&transaction.id),
             fuel: fuel_details.remove(&transaction.id),
             verification_code: token.to_verification_code(),

@@ -98,7 +98,9 @@ async fn pending_payment_blocks_closure(pool: PgPool) {
 async fn pending_cashback_blocks_closure(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver_with_balance(75_000).await;
-    let station = app.create_station_with(&app.create_admin().await, json!({ "cashbackCentsPerLitre": 10 })).await;
+    let station = app
+        .create_station_with(&app.create_admin().await, json!({ "cashbackCentsPerLitre": 10 }))
+        .await;
     driver.buy_diesel(&station, Settlement { litres_milli: 120_500, final_cents: 75_000 }).await;
 
     assert_blockers(&driver, json!([{ "kind": "pending_cashback", "amountCents": 1_205 }])).await;

@@ -152,7 +152,10 @@ async fn export_includes_ticket_messages(pool: PgPool) {
     let driver = app.create_driver().await;
     let transaction = app.credit_driver(&driver, 100).await;
     for message in ["Não reconheço.", "Foi ontem."] {
-        driver.post("/tickets", json!({ "transactionId": transaction.id, "message": message })).await.assert_success();
+        driver
+            .post("/tickets", json!({ "transactionId": transaction.id, "message": message }))
+            .await
+            .assert_success();
     }
 
     let export = driver.post("/profile/export", json!({ "pin": PIN })).await.assert_success();

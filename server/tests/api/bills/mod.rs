@@ -1,1 +1,6 @@
-
+mod duplicates;
+mod execution;
+mod lookups;
+mod payments;
+mod retries;
+mod schedules;

@@ -41,7 +41,10 @@ async fn stolen_phone_report_freezes_both_cards(pool: PgPool) {
     session.post("/auth/stolen-phone", json!({})).await.assert_success();
 
     for card_id in [virtual_id, physical_id] {
-        assert_eq!(app.build_purchase(card_id).send_authorisation(100).await["reason"], "card_frozen");
+        assert_eq!(
+            app.build_purchase(card_id).send_authorisation(100).await["reason"],
+            "card_frozen"
+        );
     }
 }
 

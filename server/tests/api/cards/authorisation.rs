@@ -61,7 +61,8 @@ async fn concurrent_purchases_stay_within_balance(pool: PgPool) {
     let (driver, card_id) = app.create_cardholder(10_000).await;
     let purchases: Vec<_> = (0..8).map(|_| app.build_purchase(card_id)).collect();
 
-    let decisions = join_all(purchases.iter().map(|purchase| purchase.send_authorisation(3_000))).await;
+    let decisions =
+        join_all(purchases.iter().map(|purchase| purchase.send_authorisation(3_000))).await;
 
     assert_eq!(decisions.iter().filter(|decision| decision["approved"] == true).count(), 3);
     assert_eq!(driver.get_balance_and_held().await, (10_000, 9_000));

@@ -31,7 +31,10 @@ async fn larger_capture_debits_and_reports_final_amount(pool: PgPool) {
     purchase.send_capture(6_600).await;
 
     assert_eq!(driver.get_balance_and_held().await, (3_400, 0));
-    assert_eq!(driver.list_notifications().await[0]["body"], "Restaurante do Gaúcho: o valor cobrado foi R$ 66,00.");
+    assert_eq!(
+        driver.list_notifications().await[0]["body"],
+        "Restaurante do Gaúcho: o valor cobrado foi R$ 66,00."
+    );
 }
 
 #[sqlx::test]
@@ -85,7 +88,10 @@ async fn receipt_names_merchant_and_card(pool: PgPool) {
 
     let receipt = get_latest_receipt(&driver).await;
     assert_eq!([&receipt["type"], &receipt["payee"]["name"]], ["card", "Restaurante do Gaúcho"]);
-    assert_eq!(receipt["card"], json!({ "kind": "virtual", "last4": "4821", "merchantCity": "Jaciara", "refundedCents": 0 }));
+    assert_eq!(
+        receipt["card"],
+        json!({ "kind": "virtual", "last4": "4821", "merchantCity": "Jaciara", "refundedCents": 0 })
+    );
 }
 
 #[sqlx::test]

@@ -16,7 +16,12 @@ const PIN_ROUTES: [(Method, &str); 5] = [
     (Method::PUT, "/card/pin"),
 ];
 
-async fn call_route(driver: &TestDriver, (method, path): (Method, &str), card_id: Uuid, pin: &str) -> ApiResponse {
+async fn call_route(
+    driver: &TestDriver,
+    (method, path): (Method, &str),
+    card_id: Uuid,
+    pin: &str,
+) -> ApiResponse {
     let body = json!({ "cardId": card_id, "last4": LAST4, "cardPin": CARD_PIN, "pin": pin });
     send_request(driver.build_request(method, path).json(&body)).await
 }
@@ -90,7 +95,10 @@ async fn unfreezing_does_not_activate_new_card(pool: PgPool) {
     let driver = app.create_driver().await;
     let card_id = driver.request_physical_card().await;
 
-    driver.confirm_card_action("unfreeze", card_id).await.assert_problem(409, "invalid_card_status");
+    driver
+        .confirm_card_action("unfreeze", card_id)
+        .await
+        .assert_problem(409, "invalid_card_status");
 }
 
 #[sqlx::test]
@@ -99,7 +107,10 @@ async fn unfreezing_does_not_restore_cancelled_card(pool: PgPool) {
     let (driver, card_id) = app.create_cardholder(0).await;
     driver.confirm_card_action("replace", card_id).await.assert_success();
 
-    driver.confirm_card_action("unfreeze", card_id).await.assert_problem(409, "invalid_card_status");
+    driver
+        .confirm_card_action("unfreeze", card_id)
+        .await
+        .assert_problem(409, "invalid_card_status");
 }
 
 #[sqlx::test]
@@ -108,7 +119,9 @@ async fn each_confirmed_route_refuses_incorrect_pin(pool: PgPool) {
 
     for route in PIN_ROUTES {
         let (driver, card_id) = app.create_cardholder(0).await;
-        call_route(&driver, route, card_id, INCORRECT_PIN).await.assert_problem(422, "incorrect_pin");
+        call_route(&driver, route, card_id, INCORRECT_PIN)
+            .await
+            .assert_problem(422, "incorrect_pin");
     }
 }
 
@@ -132,7 +145,10 @@ async fn details_are_relayed_uncached(pool: PgPool) {
     let response = driver.confirm_card_action("details", card_id).await;
 
     assert_eq!(response.headers["cache-control"], "no-store");
-    assert_eq!(response.body, json!({ "number": CARD_NUMBER, "expiry": "01/32", "securityCode": "739" }));
+    assert_eq!(
+        response.body,
+        json!({ "number": CARD_NUMBER, "expiry": "01/32", "securityCode": "739" })
+    );
 }
 
 #[sqlx::test]

@@ -46,7 +46,10 @@ async fn concurrent_repeated_events_post_once(pool: PgPool) {
     let (driver, card_id) = app.create_cardholder(10_000).await;
     let purchase = app.build_purchase(card_id);
 
-    let deliveries = EVENTS.repeat(3).into_iter().map(|(event, amount_cents)| purchase.send_event(event, amount_cents));
+    let deliveries = EVENTS
+        .repeat(3)
+        .into_iter()
+        .map(|(event, amount_cents)| purchase.send_event(event, amount_cents));
     for response in join_all(deliveries).await {
         response.assert_success();
     }

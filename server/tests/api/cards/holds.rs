@@ -18,7 +18,10 @@ async fn open_hold_is_listed_first_with_merchant_and_deadline(pool: PgPool) {
 
     let hold = &driver.get("/cards").await.body["authorisations"][0];
 
-    assert_eq!([&hold["status"], &hold["merchantName"], &hold["expiresAt"]], ["held", "Restaurante do Gaúcho", "2027-01-15T13:00:00Z"]);
+    assert_eq!(
+        [&hold["status"], &hold["merchantName"], &hold["expiresAt"]],
+        ["held", "Restaurante do Gaúcho", "2027-01-15T13:00:00Z"]
+    );
     assert_eq!(driver.get_account().await.card_held_cents.0, 6_000);
 }
 

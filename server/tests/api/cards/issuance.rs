@@ -16,10 +16,15 @@ async fn gateway_approval_issues_active_virtual_card(pool: PgPool) {
 
     let cards = applicant.list_cards().await;
     assert_eq!(cards.len(), 1);
-    assert_eq!([&cards[0]["kind"], &cards[0]["status"], &cards[0]["last4"]], ["virtual", "active", "4821"]);
+    assert_eq!(
+        [&cards[0]["kind"], &cards[0]["status"], &cards[0]["last4"]],
+        ["virtual", "active", "4821"]
+    );
     assert_eq!(
         app.list_gateway_requests(&format!("/cards/{}", read_card_id(&cards[0]))).await,
-        [json!({ "kind": "virtual", "holderName": "JONAS F LUZ", "cpf": APPLICANT_CPF, "deliveryAddress": null })]
+        [
+            json!({ "kind": "virtual", "holderName": "JONAS F LUZ", "cpf": APPLICANT_CPF, "deliveryAddress": null })
+        ]
     );
 }
 
@@ -38,7 +43,8 @@ async fn pending_applicant_gets_no_card(pool: PgPool) {
     let app = TestApp::with_card_gateway(pool).await;
     let applicant = app.create_pending_applicant().await;
 
-    let response = applicant.post("/card/request", json!({ "address": build_delivery_address() })).await;
+    let response =
+        applicant.post("/card/request", json!({ "address": build_delivery_address() })).await;
 
     response.assert_problem(403, "account_not_active");
     assert!(applicant.list_cards().await.is_empty());
@@ -65,9 +71,13 @@ async fn replaced_card_declines_and_new_card_approves(pool: PgPool) {
     let app = TestApp::with_card_gateway(pool).await;
     let (driver, old_id) = app.create_cardholder(10_000).await;
 
-    let new_id = read_card_id(&driver.confirm_card_action("replace", old_id).await.assert_success());
+    let new_id =
+        read_card_id(&driver.confirm_card_action("replace", old_id).await.assert_success());
 
-    assert_eq!(app.build_purchase(old_id).send_authorisation(100).await, build_decline("card_cancelled"));
+    assert_eq!(
+        app.build_purchase(old_id).send_authorisation(100).await,
+        build_decline("card_cancelled")
+    );
     assert_eq!(app.build_purchase(new_id).send_authorisation(100).await["approved"], true);
 }
 
@@ -92,7 +102,10 @@ async fn replacement_cancels_card_during_gateway_outage(pool: PgPool) {
     let replacement = driver.confirm_card_action("replace", card_id).await.assert_success();
 
     assert_eq!(replacement["status"], "requested");
-    assert_eq!(app.build_purchase(card_id).send_authorisation(100).await, build_decline("card_cancelled"));
+    assert_eq!(
+        app.build_purchase(card_id).send_authorisation(100).await,
+        build_decline("card_cancelled")
+    );
 }
 
 #[sqlx::test]

@@ -20,7 +20,10 @@ async fn exchange_secrets(app: &TestApp, session: &ApiClient, virtual_id: Uuid) 
 
     app.mock_gateway("GET", "/cards/.+", respond_with_json(json!(CARD_NUMBER))).await;
     app.mock_gateway("PUT", "/cards/.+", respond_with_json(json!({ "last4": CARD_NUMBER }))).await;
-    session.confirm_card_action("details", virtual_id).await.assert_problem(424, "gateway_unavailable");
+    session
+        .confirm_card_action("details", virtual_id)
+        .await
+        .assert_problem(424, "gateway_unavailable");
     session.confirm_card_action("replace", virtual_id).await.assert_success();
 }
 
@@ -39,7 +42,10 @@ async fn dump_database(pool: &PgPool) -> String {
     .fetch_all(pool)
     .await
     .unwrap();
-    let rows: Vec<String> = sqlx::query_scalar(AssertSqlSafe(queries.join(" UNION ALL "))).fetch_all(pool).await.unwrap();
+    let rows: Vec<String> = sqlx::query_scalar(AssertSqlSafe(queries.join(" UNION ALL ")))
+        .fetch_all(pool)
+        .await
+        .unwrap();
     rows.join("\n")
 }
 

@@ -20,7 +20,8 @@ async fn repeated_request_returns_same_card(pool: PgPool) {
     let app = TestApp::with_card_gateway(pool).await;
     let driver = app.create_driver().await;
 
-    let (first_id, second_id) = tokio::join!(driver.request_physical_card(), driver.request_physical_card());
+    let (first_id, second_id) =
+        tokio::join!(driver.request_physical_card(), driver.request_physical_card());
 
     assert_eq!(first_id, second_id);
 }
@@ -56,7 +57,9 @@ async fn card_status_follows_shipment(pool: PgPool) {
     let driver = app.create_driver().await;
     let card_id = driver.request_physical_card().await;
 
-    for (shipping_status, expected_status) in [("preparing", "requested"), ("shipped", "shipped"), ("delivered", "inactive")] {
+    for (shipping_status, expected_status) in
+        [("preparing", "requested"), ("shipped", "shipped"), ("delivered", "inactive")]
+    {
         app.send_card_shipment(card_id, shipping_status).await;
         assert_eq!(driver.list_cards().await[0]["status"], expected_status);
     }
@@ -73,7 +76,10 @@ async fn late_and_repeated_reports_only_add_tracking_code(pool: PgPool) {
     }
 
     let card = driver.list_cards().await.remove(0);
-    assert_eq!([&card["status"], &card["shippingStatus"], &card["trackingCode"]], ["inactive", "delivered", "TR163364116BR"]);
+    assert_eq!(
+        [&card["status"], &card["shippingStatus"], &card["trackingCode"]],
+        ["inactive", "delivered", "TR163364116BR"]
+    );
     assert_eq!(driver.list_notifications().await.len(), 1);
 }
 

@@ -68,7 +68,8 @@ impl TestApp {
     /// Makes the gateway accept every card call. All cards have `CARD_NUMBER`.
     pub async fn mock_card_gateway(&self) {
         let details = json!({ "number": CARD_NUMBER, "expiry": "01/32", "securityCode": "739" });
-        self.mock_gateway("PUT", "/cards/[^/]+", respond_with_json(json!({ "last4": LAST4 }))).await;
+        self.mock_gateway("PUT", "/cards/[^/]+", respond_with_json(json!({ "last4": LAST4 })))
+            .await;
         self.mock_gateway("DELETE", "/cards/[^/]+", ResponseTemplate::new(204)).await;
         self.mock_gateway("GET", "/cards/.+/details", respond_with_json(details)).await;
         self.mock_gateway("PUT", "/cards/.+/pin", ResponseTemplate::new(204)).await;
@@ -86,7 +87,9 @@ impl TestApp {
         if balance_cents > 0 {
             self.credit_driver(&driver, balance_cents).await;
         }
-        let card_id = self.change_account(&driver, async |work, account| create_virtual_card(work, account).await).await;
+        let card_id = self
+            .change_account(&driver, async |work, account| create_virtual_card(work, account).await)
+            .await;
         issue_cards_with_timeout(&self.state, driver.account_id).await;
         (driver, card_id)
     }
@@ -112,7 +115,8 @@ impl TestApp {
 
     pub async fn send_card_shipment(&self, card_id: Uuid, status: &str) {
         let tracking_code = (status == "shipped").then_some("TR163364116BR");
-        let shipment = json!({ "cardId": card_id, "status": status, "trackingCode": tracking_code });
+        let shipment =
+            json!({ "cardId": card_id, "status": status, "trackingCode": tracking_code });
         self.send_webhook("/webhooks/card-shipments", shipment).await.assert_success();
     }
 
@@ -143,7 +147,8 @@ impl ApiClient {
     }
 
     pub async fn request_physical_card(&self) -> Uuid {
-        let response = self.post("/card/request", json!({ "address": build_delivery_address() })).await;
+        let response =
+            self.post("/card/request", json!({ "address": build_delivery_address() })).await;
         read_card_id(&response.assert_success())
     }
 
