@@ -8,6 +8,7 @@ use crate::error::{OrNotFound, Refusal, Result};
 use crate::schemas::accounts::profile::{ClosureBlocker, ClosureBlockerKind, ClosureCheck};
 use crate::schemas::secret::Secret;
 use crate::services::bills::schedules::cancel_all_schedules;
+use crate::services::cards::issuance::cancel_all_cards;
 use crate::services::ledger::LockedAccount;
 use crate::services::pins::verify_pin;
 use crate::services::pix::keys::remove_all_keys;
@@ -46,6 +47,7 @@ pub async fn close_account(
     db::accounts::identity_reviews::cancel_pending_reviews(&mut work, account_id).await?;
     cancel_all_schedules(&mut work, &account).await?;
     remove_all_keys(&mut work, &account).await?;
+    cancel_all_cards(&mut work, &account).await?;
     end_sessions(&mut work, &mut account, SessionScope::All, SessionEndReason::AccountClosed)
         .await?;
     Ok(work.commit().await?)

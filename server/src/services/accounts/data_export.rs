@@ -7,6 +7,7 @@ use crate::db::accounts::data_export::{
     export_fuel_orders, export_identity_reviews, export_notifications, export_tickets,
     export_transactions,
 };
+use crate::db::cards::authorisations::list_all_authorisations;
 use crate::error::Result;
 use crate::schemas::secret::Secret;
 use crate::services::pins::verify_pin;
@@ -29,6 +30,8 @@ pub async fn export_driver_data(state: &AppState, account_id: Uuid, pin: &Secret
         "bills": db::bills::records::export_bills(connection, account_id).await?,
         "truck": db::fuel::trucks::find_truck(connection, account_id).await?,
         "fuelOrders": export_fuel_orders(connection, account_id).await?,
+        "cards": db::cards::lifecycle::list_all_cards(connection, account_id).await?,
+        "cardAuthorisations": list_all_authorisations(connection, account_id).await?,
         "tickets": export_tickets(connection, account_id).await?,
         "notifications": export_notifications(connection, account_id).await?,
     }))

@@ -9,6 +9,7 @@ use crate::domain::account::KycStatus;
 use crate::error::{OrNotFound, Result};
 use crate::schemas::accounts::identity::{ReviewKind, ReviewStatus};
 use crate::schemas::notifications::NotificationSubject;
+use crate::services::cards::issuance::create_virtual_card;
 use crate::services::ledger::{self, LockedAccount};
 use crate::services::notifications::notify_account_subject;
 use crate::services::unit_of_work::UnitOfWork;
@@ -65,6 +66,7 @@ pub(super) async fn reject_review(
 
 async fn approve_application(work: &mut UnitOfWork, account: &mut LockedAccount) -> Result<()> {
     update_kyc_status(work, account, KycStatus::Approved).await?;
+    create_virtual_card(work, account).await?;
     let body = "Você já pode receber Pix, pagar contas e abastecer com cashback.";
     let subject = NotificationSubject::Account;
     notify_account_subject(work, account.id, subject, "Sua conta foi aprovada", body).await

@@ -30,6 +30,10 @@ pub async fn activate_card(
         let message = "Esses não são os 4 últimos números do seu cartão.";
         return Err(Problem::from_invalid_field("last4", message).into());
     }
+    // Otherwise a repeat would change the card PIN without the notice that `change_card_pin` sends.
+    if card.status.is_activated() {
+        return Ok(card);
+    }
     set_card_pin(&state.gateway, card.id, card_pin).await?;
 
     let mut work = UnitOfWork::begin(state).await?;

@@ -93,3 +93,14 @@ async fn virtual_card_has_no_card_pin(pool: PgPool) {
 
     driver.change_card_pin(card_id, CARD_PIN).await.assert_problem(409, "invalid_card_kind");
 }
+
+#[sqlx::test]
+async fn repeated_activation_sets_card_pin_once(pool: PgPool) {
+    let app = TestApp::with_card_gateway(pool).await;
+    let driver = app.create_driver().await;
+    let card_id = driver.create_active_physical_card().await;
+
+    driver.activate_card(card_id, LAST4).await.assert_success();
+
+    assert_eq!(app.list_gateway_requests(&format!("/cards/{card_id}/pin")).await.len(), 1);
+}
