@@ -1,3 +1,4 @@
+import pWaitFor from 'p-wait-for';
 import { number, object, string } from 'yup';
 
 import { createBearerClient } from '../../clients/httpClient.js';
@@ -7,6 +8,7 @@ import { requestAsAdmin } from '../staff/staffMembers.js';
 import { generateDriverCpf, generateDriverEmail, generateDriverPhone } from './identifiers.js';
 import { submitApplication } from './onboarding.js';
 
+const CARD_ISSUANCE_TIMEOUT_MS = 45_000;
 const DEFAULT_ADDRESS = {
   cep: '78700100',
   street: 'Rua das Seriemas',
@@ -38,6 +40,16 @@ const driverSchema = object({
 
 export const getDrivers = (sandbox) => sandbox.store.getCollection('drivers');
 
+async function approveApplication(sandbox, token, cpf) {
+  await decideIdentityCheck(sandbox, { cpf, outcome: 'approved' });
+  // The server answers the decision after 3 seconds even if the card is not yet issued.
+  const client = createBearerClient(sandbox.apiUrl, token);
+  await pWaitFor(async () => (await client.get('/cards')).items[0].status === 'active', {
+    interval: 250,
+    timeout: CARD_ISSUANCE_TIMEOUT_MS,
+  });
+}
+
 async function rejectApplication(sandbox, token, reason) {
   const { id: accountId } = await createBearerClient(sandbox.apiUrl, token).get('/account');
   await requestAsAdmin(sandbox, async (admin) => {
@@ -52,7 +64,7 @@ export async function createDriver(sandbox, options) {
   const { name, cpf, phone, email, pin, kycStatus, balanceCents } = application;
 
   const token = await submitApplication(sandbox, application);
-  if (kycStatus === 'approved') await decideIdentityCheck(sandbox, { cpf, outcome: 'approved' });
+  if (kycStatus === 'approved') await approveApplication(sandbox, token, cpf);
   if (kycStatus === 'rejected')
     await rejectApplication(sandbox, token, application.rejectionReason);
   if (balanceCents > 0) await sendIncomingPix(sandbox, { cpf, amountCents: balanceCents });
