@@ -84,7 +84,9 @@ async function authoriseOperation(sandbox, kind, { isCaptured, ...request }) {
     capturedCents: 0,
     refundedCents: 0,
   });
-  return decision.approved && isCaptured ? captureOperation(sandbox, { authorisationId }) : operation;
+  return decision.approved && isCaptured
+    ? captureOperation(sandbox, { authorisationId })
+    : operation;
 }
 
 export function registerOperations(sandbox) {
@@ -97,7 +99,9 @@ export function registerOperations(sandbox) {
 
   for (const kind of ['purchase', 'withdrawal']) {
     control.post(`/card-${kind}s`, async ({ body }, response) => {
-      response.json(await authoriseOperation(sandbox, kind, authorisationSchema.validateSync(body)));
+      response.json(
+        await authoriseOperation(sandbox, kind, authorisationSchema.validateSync(body)),
+      );
     });
   }
 

@@ -1,4 +1,10 @@
-import { renderButton, renderCode, renderForm, renderTable, renderTag } from '../page/components.js';
+import {
+  renderButton,
+  renderCode,
+  renderForm,
+  renderTable,
+  renderTag,
+} from '../page/components.js';
 import { formatCents } from '../page/format.js';
 import { html } from '../page/html.js';
 import { listCurrentCards } from './cards.js';
@@ -38,11 +44,14 @@ function renderOperationActions({ authorisationId, status, capturedCents, refund
       renderButton({ label: 'Reverse', path: '/card-reversals', body }),
     ];
   }
-  return capturedCents > refundedCents && renderButton({ label: 'Refund', path: '/card-refunds', body });
+  return (
+    capturedCents > refundedCents && renderButton({ label: 'Refund', path: '/card-refunds', body })
+  );
 }
 
 function renderOperationCells(operation) {
-  const { merchantName, kind, status, reason, amountCents, capturedCents, refundedCents } = operation;
+  const { merchantName, kind, status, reason, amountCents, capturedCents, refundedCents } =
+    operation;
   const note = refundedCents > 0 ? `${formatCents(refundedCents)} refunded` : reason;
   return [
     html`<strong>${merchantName}</strong><small>${kind}</small>`,
@@ -53,9 +62,10 @@ function renderOperationCells(operation) {
 }
 
 function renderCardForm(cards, { fields, ...form }) {
-  const options = cards
-    .slice(-MAX_OPTION_COUNT)
-    .map(({ id, holderName, kind, last4 }) => ({ value: id, label: `${holderName}, ${kind} ${last4}` }));
+  const options = cards.slice(-MAX_OPTION_COUNT).map(({ id, holderName, kind, last4 }) => ({
+    value: id,
+    label: `${holderName}, ${kind} ${last4}`,
+  }));
   const cardField = { name: 'cardId', label: 'Card', type: 'select', options };
   return cards.length > 0 && renderForm({ ...form, fields: [cardField, ...fields] });
 }
@@ -68,7 +78,10 @@ function renderAmountForm(operations, status, form) {
       value: authorisationId,
       label: `${formatCents(amountCents)} at ${merchantName}`,
     }));
-  const fields = [{ name: 'authorisationId', label: 'Operation', type: 'select', options }, AMOUNT_FIELD];
+  const fields = [
+    { name: 'authorisationId', label: 'Operation', type: 'select', options },
+    AMOUNT_FIELD,
+  ];
   return options.length > 0 && renderForm({ ...form, fields, isSecondary: true });
 }
 
@@ -90,8 +103,14 @@ function renderOperationForms(sandbox) {
       submitLabel: 'Withdraw cash',
       fields: [{ ...AMOUNT_FIELD, value: 20_000 }],
     }),
-    renderAmountForm(operations, 'authorised', { path: '/card-captures', submitLabel: 'Capture another amount' }),
-    renderAmountForm(operations, 'captured', { path: '/card-refunds', submitLabel: 'Refund in part' }),
+    renderAmountForm(operations, 'authorised', {
+      path: '/card-captures',
+      submitLabel: 'Capture another amount',
+    }),
+    renderAmountForm(operations, 'captured', {
+      path: '/card-refunds',
+      submitLabel: 'Refund in part',
+    }),
   ];
 }
 
@@ -130,7 +149,10 @@ export function registerPageSections(sandbox) {
         renderTable({
           headings: ['Holder', 'Last 4 digits', 'Status', ''],
           emptyText: 'No physical cards yet. Request one in the app and it appears here.',
-          rows: listPhysicalCards(sandbox).slice(-MAX_RENDERED_ROWS).reverse().map(renderDeliveryCells),
+          rows: listPhysicalCards(sandbox)
+            .slice(-MAX_RENDERED_ROWS)
+            .reverse()
+            .map(renderDeliveryCells),
         }),
     },
   );

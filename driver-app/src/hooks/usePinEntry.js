@@ -5,13 +5,13 @@ import { useDevice } from './useDevice';
 const PIN_LENGTH = 6;
 
 /** Collects a PIN from a `NumberPad` and calls `submitPin(pin)`. A rejection becomes `error`. */
-export function usePinEntry(submitPin, { initialError = null } = {}) {
+export function usePinEntry(submitPin, { initialError = null, length = PIN_LENGTH } = {}) {
   const { haptics } = useDevice();
   const [pin, setPin] = useState('');
   const [error, setError] = useState(initialError);
   // A busy phone delivers several presses before the next render, when `pin` is out of date.
   const latestPin = useRef('');
-  const isSubmitting = pin.length === PIN_LENGTH;
+  const isSubmitting = pin.length === length;
 
   function replacePin(newPin) {
     latestPin.current = newPin;
@@ -19,11 +19,11 @@ export function usePinEntry(submitPin, { initialError = null } = {}) {
   }
 
   async function editPin(newPin) {
-    if (latestPin.current.length === PIN_LENGTH) {
+    if (latestPin.current.length === length) {
       return;
     }
     replacePin(newPin);
-    if (newPin.length !== PIN_LENGTH) {
+    if (newPin.length !== length) {
       return;
     }
     setError(null);
@@ -39,7 +39,13 @@ export function usePinEntry(submitPin, { initialError = null } = {}) {
   return {
     error,
     isSubmitting,
-    codeInputProps: { label: 'Senha', value: pin, isSecret: true, hasError: error && pin === '' },
+    codeInputProps: {
+      label: 'Senha',
+      value: pin,
+      length,
+      isSecret: true,
+      hasError: error && pin === '',
+    },
     numberPadProps: {
       isDisabled: isSubmitting,
       onDigitPress: (digit) => editPin(latestPin.current + digit),

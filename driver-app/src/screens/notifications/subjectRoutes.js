@@ -1,7 +1,7 @@
 const SUBJECT_ROUTES = {
   account: { name: 'AccountStatus' },
   bill: { name: 'ScheduledBills' },
-  card: { name: 'Card' },
+  card: { name: 'Card', idParam: 'cardId' },
   fuel_order: { name: 'FuelOrder', idParam: 'orderId' },
   fuel_reservation: { name: 'FuelCode', idParam: 'reservationId' },
   pin_recovery: { name: 'PinRecovery' },

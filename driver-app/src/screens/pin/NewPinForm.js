@@ -21,6 +21,9 @@ function createPinError(title) {
 /** Takes a new PIN twice and calls `onSubmit(pin)`. A rejection shows, and the entry starts over. */
 export default function NewPinForm({
   title = 'Crie sua senha',
+  description = DESCRIPTION,
+  confirmationDescription = CONFIRMATION_DESCRIPTION,
+  length,
   birthDate,
   initialError,
   onSubmit,
@@ -50,13 +53,14 @@ export default function NewPinForm({
 
   const pinEntry = usePinEntry(isConfirming ? confirmPin : acceptFirstPin, {
     initialError: initialError && createPinError(initialError),
+    length,
   });
 
   return (
     <>
       <PageHeading
         title={isConfirming ? CONFIRMATION_TITLE : title}
-        description={isConfirming ? CONFIRMATION_DESCRIPTION : DESCRIPTION}
+        description={isConfirming ? confirmationDescription : description}
       />
       <CodeInput {...pinEntry.codeInputProps} />
       <PinFeedback pinEntry={pinEntry} />

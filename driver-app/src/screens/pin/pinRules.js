@@ -15,7 +15,7 @@ function listBirthDatePins(birthDate) {
  */
 export function findPinWeakness(pin, birthDate) {
   if (new Set(pin).size === 1) {
-    return 'Não use o mesmo número seis vezes.';
+    return 'Não use todos os números iguais.';
   }
   if (ASCENDING_DIGITS.includes(pin) || DESCENDING_DIGITS.includes(pin)) {
     return 'Não use números em sequência.';

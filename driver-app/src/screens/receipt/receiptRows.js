@@ -1,5 +1,6 @@
 import { formatCents } from '../../utils/money';
 import { formatLitres } from '../../utils/units';
+import { CARD_KIND_LABELS } from '../cards/cardKinds';
 import { FUEL_TYPE_LABELS } from '../fuel/fuelTypes';
 import { describeTransactionType } from '../transactions/transactionTypes';
 
@@ -41,7 +42,19 @@ function buildTransferRows({ type, payer, payee, description, endToEndId, refund
   ];
 }
 
+function buildCardRows(receipt) {
+  const { kind, last4, merchantCity, refundedCents } = receipt.card;
+  return [
+    ...buildTransferRows({ ...receipt, refundedCents }),
+    last4 && { label: 'Cartão', value: `${CARD_KIND_LABELS[kind]}, final ${last4}` },
+    merchantCity && { label: 'Cidade', value: merchantCity },
+  ];
+}
+
 function buildDetailRows(receipt) {
+  if (receipt.card) {
+    return buildCardRows(receipt);
+  }
   if (receipt.fuel) {
     return receipt.type === 'cashback' ? buildCashbackRows(receipt) : buildFuelRows(receipt);
   }

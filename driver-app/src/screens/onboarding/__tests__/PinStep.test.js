@@ -6,7 +6,7 @@ import { createPin } from '../../../../test-support/onboardingSteps';
 import { readStoredText } from '../../../../test-support/readStoredText';
 
 test.each([
-  ['777777', 'Não use o mesmo número seis vezes.'],
+  ['777777', 'Não use todos os números iguais.'],
   ['567890', 'Não use números em sequência.'],
   ['654321', 'Não use números em sequência.'],
   ['140384', 'Não use sua data de nascimento.'],

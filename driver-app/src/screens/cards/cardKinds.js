@@ -1,0 +1,1 @@
+export const CARD_KIND_LABELS = { virtual: 'Virtual', physical: 'Físico' };

@@ -1,0 +1,3 @@
+export function isActivated({ status }) {
+  return status === 'active' || status === 'frozen';
+}

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { revealCardDetails } from '../../api/cards';
+import { usePinAction } from '../../hooks/usePinAction';
+import { useServices } from '../../hooks/useServices';
+
+export const DETAILS_TIMEOUT_MS = 60_000;
+
+/**
+ * `reveal` is a `usePinAction` that sets `details`. They exist only in this state, never in a cache,
+ * and are dropped after `DETAILS_TIMEOUT_MS` or when the screen or the app leaves the foreground.
+ */
+export function useCardDetails(cardId) {
+  const { device, stores } = useServices();
+  const isForeground = useStore(stores.connection, (state) => state.isForeground);
+  const isFocused = useIsFocused();
+  const [details, setDetails] = useState(null);
+  const reveal = usePinAction({
+    description: 'Para ver os dados do cartão',
+    request: (api, { pin }) => revealCardDetails(api, { cardId, pin }),
+    onSuccess: setDetails,
+  });
+
+  if (details && !(isForeground && isFocused)) {
+    setDetails(null);
+  }
+
+  useEffect(() => {
+    if (!details) return undefined;
+    const timer = setTimeout(() => setDetails(null), DETAILS_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [details]);
+
+  // Blocking is asynchronous, so it starts with the PIN sheet, before the details are drawn.
+  const isCaptureBlocked = reveal.pinSheetProps.isVisible || details !== null;
+  useEffect(
+    () => (isCaptureBlocked ? device.display.preventCapture() : undefined),
+    [device, isCaptureBlocked],
+  );
+
+  return { details, reveal, hideDetails: () => setDetails(null) };
+}
