@@ -21,12 +21,21 @@ fn collect_boletos(text: &str, lengths: &[usize]) -> Vec<Boleto> {
         let groups: Vec<_> =
             sequence.split(is_separator).filter(|group| !group.is_empty()).collect();
         for start_index in 0..groups.len() {
-            let candidates =
-                lengths.iter().filter_map(|length| join_groups(&groups[start_index..], *length));
+            let groups = &groups[start_index..];
+            let candidates = lengths
+                .iter()
+                .filter(|length| **length != bank::LINE_LENGTH || !has_collection_layout(groups))
+                .filter_map(|length| join_groups(groups, *length));
             boletos.extend(candidates.filter_map(|digits| Boleto::parse_digits(&digits).ok()));
         }
     }
     boletos
+}
+
+/// A printed collection line has groups of 11 digits and 1 digit. Without its last digit, about one
+/// in 10,000 also passes the checks of a bank line.
+fn has_collection_layout(groups: &[&str]) -> bool {
+    groups.iter().take(4).map(|group| group.len()).eq([11, 1, 11, 1])
 }
 
 fn is_sequence_delimiter(character: char) -> bool {

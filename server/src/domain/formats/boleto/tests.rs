@@ -68,6 +68,15 @@ fn repeated_line_in_a_message_is_one_boleto() {
 }
 
 #[test]
+fn collection_line_that_starts_with_a_valid_bank_line_is_one_boleto() {
+    let line = "86800000000-0 00000000000-0 00000000509-6 25598075106-3";
+
+    let boleto = Boleto::parse(&format!("Conta: {line}")).unwrap();
+
+    assert_eq!(boleto.format_display(), line);
+}
+
+#[test]
 fn factor_outside_the_window_has_no_due_date() {
     for factor in [999, 7186, 7684] {
         assert_eq!(create_bank_boleto(factor, 100).get_due_date(date(2027, 1, 8)), None);
