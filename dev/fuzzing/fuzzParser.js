@@ -17,7 +17,11 @@ const CARGO_ARGUMENTS = ['fuzz', 'run', '--sanitizer=none'];
 const DEFAULT_LIBFUZZER_OPTIONS = ['-max_total_time=600', '-max_len=1024', '-print_final_stats=1'];
 
 async function seedCorpus(target) {
-  const vectorPath = path.join(SERVER_DIRECTORY, 'tests/fixtures/vectors', VECTOR_FILES.get(target));
+  const vectorPath = path.join(
+    SERVER_DIRECTORY,
+    'tests/fixtures/vectors',
+    VECTOR_FILES.get(target),
+  );
   const corpusDirectory = path.join(SERVER_DIRECTORY, 'fuzz/corpus', target);
   const { cases } = JSON.parse(await readFile(vectorPath, 'utf8'));
   // The br_code target also uses an input as a single field, so keys and locations are seeds too.

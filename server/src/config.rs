@@ -28,19 +28,22 @@ pub struct Config {
     #[arg(long, env, default_value = "20")]
     pub database_pool_size: NonZeroU32,
 
-    /// Address that the API and the metrics listen on
+    /// Address that the API listens on
     #[arg(long, env, default_value = "127.0.0.1")]
     pub api_host: IpAddr,
     #[arg(long, env, default_value_t = 4000)]
     pub api_port: u16,
+    /// Address that the metrics listen on. They have no authentication
+    #[arg(long, env, default_value = "127.0.0.1")]
+    pub metrics_host: IpAddr,
     /// Port of the Prometheus metrics, which are off without it
     #[arg(long, env)]
     pub metrics_port: Option<u16>,
     /// Address at which the public reaches this server, for the links on receipts
     #[arg(long, env)]
     pub public_url: Url,
-    /// Networks of the proxies whose X-Forwarded-For header is trusted, in CIDR notation
-    #[arg(long, env, value_delimiter = ',')]
+    /// Addresses or CIDR networks of the proxies whose X-Forwarded-For header is trusted
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_network)]
     pub trusted_proxies: Vec<IpNet>,
     /// Requests a minute from one address to the routes that need no token
     #[arg(long, env, default_value = "120")]
@@ -95,6 +98,9 @@ pub struct Config {
     /// Seconds between runs of each background job
     #[arg(long, env, default_value_t = 5, value_parser = clap::value_parser!(u8).range(1..60))]
     pub job_interval_seconds: u8,
+    /// Seconds after which a job batch or a background task is cancelled
+    #[arg(long, env, default_value = "60")]
+    pub background_timeout_seconds: NonZeroU32,
     #[arg(long, env, value_enum, default_value_t = LogFormat::Json)]
     pub log_format: LogFormat,
 }
@@ -112,6 +118,7 @@ impl Config {
             ("TOKEN_SECRET", &self.token_secret),
             ("PIN_PEPPER", &self.pin_pepper),
             ("HMAC_SECRET", &self.hmac_secret),
+            ("GATEWAY_WEBHOOK_SECRET", &self.gateway_webhook_secret),
         ];
         for (name, secret) in secrets {
             let length = secret.expose_secret().len();
@@ -122,4 +129,9 @@ impl Config {
         }
         Ok(())
     }
+}
+
+fn parse_network(text: &str) -> Result<IpNet, ipnet::AddrParseError> {
+    let text = text.trim();
+    text.parse::<IpAddr>().map(IpNet::from).or_else(|_| text.parse())
 }

@@ -29,11 +29,14 @@ pub async fn create_state(config: Config, clock: Clock) -> anyhow::Result<AppSta
 pub async fn serve_api(state: &AppState, router: Router) -> anyhow::Result<()> {
     let config = &state.config;
     let mut terminate_signal = signal(SignalKind::terminate())?;
+    let mut metrics_address = None;
     if let Some(metrics_port) = config.metrics_port {
-        spawn_metrics_server(bind_listener(config.api_host, metrics_port).await?)?;
+        let listener = bind_listener(config.metrics_host, metrics_port).await?;
+        metrics_address = Some(listener.local_addr()?.to_string());
+        spawn_metrics_server(listener)?;
     }
     let listener = bind_listener(config.api_host, config.api_port).await?;
-    tracing::info!(address = %listener.local_addr()?, "listening");
+    tracing::info!(address = %listener.local_addr()?, metrics_address, "listening");
     let listener = listener.tap_io(|stream| {
         stream.set_nodelay(true).ok();
     });

@@ -25,13 +25,14 @@ pub struct Job {
 }
 
 impl Job {
-    async fn run_until_idle(self, state: &AppState) -> Result<()> {
+    /// Returns false if it stopped at `MAX_BATCHES_PER_RUN`, when rows may still be due.
+    async fn run_until_idle(self, state: &AppState) -> Result<bool> {
         for _ in 0..MAX_BATCHES_PER_RUN {
             if state.shutdown.is_cancelled() || (self.run_batch)(state).await? == 0 {
-                break;
+                return Ok(true);
             }
         }
-        Ok(())
+        Ok(false)
     }
 }
 
@@ -45,5 +46,5 @@ pub async fn run_due_jobs(state: &AppState) -> Result<()> {
     join_all(list_jobs().into_iter().map(|job| job.run_until_idle(state)))
         .await
         .into_iter()
-        .collect()
+        .try_for_each(|result| result.map(drop))
 }

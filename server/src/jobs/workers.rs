@@ -34,9 +34,13 @@ pub async fn run_workers(state: AppState, jobs: Vec<Job>) -> anyhow::Result<()> 
 
 async fn handle_tick(_tick: Tick<TimeZone>, data: Data<(AppState, Job)>) {
     let (state, job) = &*data;
+    // Registered before the run, so that a job that has never succeeded reports 0 instead of having
+    // no series. Prometheus reserves the label `job` for the scrape target.
+    let last_success =
+        metrics::gauge!("trecho_job_last_success_timestamp_seconds", "job_name" => job.name);
     match job.run_until_idle(state).await {
-        Ok(()) => metrics::gauge!("trecho_job_last_success_timestamp_seconds", "job" => job.name)
-            .set(Timestamp::now().as_second() as f64),
+        Ok(true) => last_success.set(Timestamp::now().as_second() as f64),
+        Ok(false) => tracing::warn!(job = job.name, "job reached its batch limit"),
         Err(error) => tracing::error!(job = job.name, "job failed: {error:#}"),
     }
 }

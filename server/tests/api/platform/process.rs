@@ -9,7 +9,7 @@ use tokio::process::{Child, Command};
 
 use super::events::open_event_stream;
 use crate::support::app::TestApp;
-use crate::support::client::ApiClient;
+use crate::support::client::{ApiClient, TEST_TIMEOUT};
 
 fn build_command(app: &TestApp, subcommand: &str) -> Command {
     let mut command = Command::new(env!("CARGO_BIN_EXE_trecho-server"));
@@ -18,12 +18,24 @@ fn build_command(app: &TestApp, subcommand: &str) -> Command {
 }
 
 pub async fn spawn_server(app: &TestApp) -> (Child, ApiClient) {
-    let mut child = build_command(app, "serve").stdout(Stdio::piped()).spawn().unwrap();
+    let (child, client, _) = spawn_server_with_metrics(app).await;
+    (child, client)
+}
+
+/// Returns the process, a client of its API port and a client of its metrics port.
+pub async fn spawn_server_with_metrics(app: &TestApp) -> (Child, ApiClient, ApiClient) {
+    let mut child = build_command(app, "serve")
+        .env("METRICS_PORT", "0")
+        .stdout(Stdio::piped())
+        .spawn()
+        .unwrap();
     let mut log_lines = BufReader::new(child.stdout.as_mut().unwrap()).lines();
     loop {
         let entry: Value = log_lines.next_line().await.unwrap().unwrap().parse().unwrap();
-        if let Some(address) = entry["address"].as_str() {
-            return (child, ApiClient::new(address.parse().unwrap()));
+        if entry["message"] == "listening" {
+            let [client, metrics_client] = ["address", "metrics_address"]
+                .map(|field| ApiClient::new(entry[field].as_str().unwrap().parse().unwrap()));
+            return (child, client, metrics_client);
         }
     }
 }
@@ -62,6 +74,20 @@ async fn server_refuses_to_start_without_secret(pool: PgPool) {
 
     assert!(!output.status.success());
     assert!(String::from_utf8_lossy(&output.stderr).contains("PIN_PEPPER"));
+}
+
+#[sqlx::test]
+async fn server_refuses_to_start_with_short_webhook_secret(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let mut command = build_command(&app, "serve");
+    command.env("GATEWAY_WEBHOOK_SECRET", "whsec_YWJj");
+
+    let output = tokio::time::timeout(TEST_TIMEOUT, command.output()).await.unwrap().unwrap();
+
+    assert_eq!(
+        String::from_utf8_lossy(&output.stderr),
+        "error: GATEWAY_WEBHOOK_SECRET has 10 characters; the minimum is 32\n"
+    );
 }
 
 #[sqlx::test]
