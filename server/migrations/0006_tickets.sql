@@ -44,6 +44,7 @@ CREATE TABLE adjustments (
     id uuid PRIMARY KEY,
     account_id uuid NOT NULL REFERENCES accounts,
     ticket_id uuid REFERENCES tickets,
+    fuel_order_id uuid,
     direction transaction_direction NOT NULL,
     amount_cents bigint NOT NULL CHECK (amount_cents > 0),
     description text NOT NULL,
@@ -62,5 +63,7 @@ CREATE TABLE adjustments (
 -- A repeated request cannot put the same adjustment in the queue twice.
 CREATE UNIQUE INDEX adjustments_pending ON adjustments (account_id, direction, amount_cents)
     WHERE status = 'pending';
+CREATE UNIQUE INDEX adjustments_by_fuel_order ON adjustments (fuel_order_id, direction)
+    WHERE status <> 'rejected';
 CREATE INDEX adjustments_by_account ON adjustments (account_id, created_at, id);
 CREATE INDEX adjustments_by_time ON adjustments (created_at, id);

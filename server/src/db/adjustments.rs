@@ -12,7 +12,10 @@ macro_rules! select_adjustments {
             Adjustment,
             r#"SELECT id, status AS "status: AdjustmentStatus", account_id, ticket_id, direction,
                       amount_cents, description, reason, requester_id, rejection_reason,
-                      transaction_id, created_at, reviewed_at,
+                      transaction_id, created_at, reviewed_at, fuel_order_id,
+                      (SELECT station_id FROM fuel_orders WHERE id = fuel_order_id) AS station_id,
+                      (SELECT name FROM fuel_orders JOIN stations ON stations.id = station_id
+                       WHERE fuel_orders.id = fuel_order_id) AS station_name,
                       (SELECT name FROM drivers WHERE account_id = adjustments.account_id)
                           AS "driver_name!",
                       (SELECT name FROM staff_members WHERE id = requester_id) AS "requester_name!",
@@ -38,8 +41,10 @@ pub async fn insert_adjustment(
     sqlx::query_scalar!(
         "INSERT INTO adjustments (
              id, account_id, ticket_id, direction, amount_cents, description, reason,
-             requester_id, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING RETURNING id",
+             requester_id, created_at, fuel_order_id)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+         ON CONFLICT (account_id, direction, amount_cents) WHERE status = 'pending' DO NOTHING
+         RETURNING id",
         Uuid::now_v7(),
         adjustment.account_id,
         adjustment.ticket_id,
@@ -49,6 +54,7 @@ pub async fn insert_adjustment(
         adjustment.reason,
         requester_id,
         current_time.to_sqlx(),
+        adjustment.fuel_order_id,
     )
     .fetch_optional(connection)
     .await
@@ -69,12 +75,14 @@ pub async fn list_adjustments(
     let rows = select_adjustments!(
         "WHERE ($1::adjustment_status IS NULL OR status = $1)
            AND ($2::uuid IS NULL OR account_id = $2) AND (created_at, id) < ($3, $4)
+           AND ($6::uuid IS NULL OR ticket_id = $6)
          ORDER BY created_at DESC, id DESC LIMIT $5",
         filter.status as Option<AdjustmentStatus>,
         filter.account_id,
         cursor.created_at,
         cursor.id,
         PAGE_QUERY_LIMIT,
+        filter.ticket_id,
     )
     .fetch_all(connection)
     .await?;

@@ -15,4 +15,5 @@ pub mod session;
 pub mod staff;
 pub mod statement;
 pub mod time;
+pub mod typed_number;
 pub mod verification_code;

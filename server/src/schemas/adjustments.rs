@@ -20,6 +20,8 @@ pub enum AdjustmentStatus {
 pub struct NewAdjustment {
     pub account_id: Uuid,
     pub ticket_id: Option<Uuid>,
+    /// An ended order of the account. The posting then moves its station's payable.
+    pub fuel_order_id: Option<Uuid>,
     pub direction: Direction,
     pub amount_cents: Cents,
     /// The driver reads it in the statement.
@@ -37,6 +39,10 @@ pub struct Adjustment {
     pub account_id: Uuid,
     pub driver_name: String,
     pub ticket_id: Option<Uuid>,
+    pub fuel_order_id: Option<Uuid>,
+    /// The station whose payable is the other side of the posting.
+    pub station_id: Option<Uuid>,
+    pub station_name: Option<String>,
     pub direction: Direction,
     pub amount_cents: Cents,
     pub description: String,
@@ -56,4 +62,5 @@ pub struct Adjustment {
 pub struct AdjustmentFilter {
     pub status: Option<AdjustmentStatus>,
     pub account_id: Option<Uuid>,
+    pub ticket_id: Option<Uuid>,
 }

@@ -32,7 +32,6 @@ pub enum AuditAction {
     StationRateChanged,
     StationKeyIssued,
     PumpAdded,
-    PumpUpdated,
     PumpRemoved,
     PayoutRecorded,
     // An ATM.

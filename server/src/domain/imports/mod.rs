@@ -3,7 +3,7 @@
 //! `table` reads the file, `mapping` assigns its columns to fields, `rows` parses the cells, and
 //! `plan` compares the result with the stored records.
 
-mod cells;
+pub mod cells;
 pub mod field;
 pub mod mapping;
 pub mod plan;

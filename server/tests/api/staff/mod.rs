@@ -8,4 +8,6 @@ mod queue_counts;
 mod reconciliation;
 mod sessions;
 mod sign_in;
+mod station_adjustments;
 mod ticket_queue;
+mod typed_numbers;

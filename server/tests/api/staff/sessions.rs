@@ -48,11 +48,13 @@ async fn request_restarts_idle_timeout(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn polling_queue_counts_does_not_restart_idle_timeout(pool: PgPool) {
+async fn polling_queues_does_not_restart_idle_timeout(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let analyst = app.create_analyst().await;
     simulate_idle_minutes(&app, 20).await;
-    analyst.get("/staff/queue-counts").await.assert_success();
+    for path in ["/staff/queue-counts", "/staff/identity-reviews", "/staff/tickets"] {
+        analyst.get(path).await.assert_success();
+    }
 
     simulate_idle_minutes(&app, 20).await;
 

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use crate::db::accounts::review_queue::list_pending_reviews;
 use crate::error::Result;
 use crate::http::extract::{Json, Path, Query};
-use crate::http::staff_auth::Staff;
+use crate::http::staff_auth::{PollingStaff, Staff};
 use crate::routes::ApiRouter;
 use crate::schemas::accounts::staff::{
     IdentityReview, IdentityReviewSummary, ReviewFilter, ReviewPhoto,
@@ -28,11 +28,13 @@ pub fn routes() -> ApiRouter {
 }
 
 /// List undecided applications and PIN recoveries, oldest first
+///
+/// This call does not restart the idle timeout, so the console can poll it.
 #[utoipa::path(get, path = "/staff/identity-reviews", tag = "staff",
     params(ReviewFilter, PageQuery), responses((status = OK, body = Page<IdentityReviewSummary>)))]
 async fn list_identity_reviews(
     State(state): State<AppState>,
-    _staff: Staff,
+    _staff: PollingStaff,
     Query(filter): Query<ReviewFilter>,
     Query(page): Query<PageQuery>,
 ) -> Result<Json<Page<IdentityReviewSummary>>> {

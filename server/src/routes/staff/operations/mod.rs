@@ -4,6 +4,7 @@ mod members;
 mod queue_counts;
 mod reconciliation;
 mod tickets;
+mod typed_numbers;
 
 use crate::routes::ApiRouter;
 
@@ -15,4 +16,5 @@ pub fn routes() -> ApiRouter {
         .merge(queue_counts::routes())
         .merge(reconciliation::routes())
         .merge(tickets::routes())
+        .merge(typed_numbers::routes())
 }

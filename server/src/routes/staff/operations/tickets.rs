@@ -5,7 +5,7 @@ use uuid::Uuid;
 use crate::db::tickets::staff_view;
 use crate::error::Result;
 use crate::http::extract::{Json, Path, Query};
-use crate::http::staff_auth::Staff;
+use crate::http::staff_auth::{PollingStaff, Staff};
 use crate::routes::ApiRouter;
 use crate::schemas::audit::AuditReason;
 use crate::schemas::pagination::{Page, PageQuery};
@@ -22,11 +22,13 @@ pub fn routes() -> ApiRouter {
 }
 
 /// List tickets: oldest first with `status=open`, otherwise newest first
+///
+/// This call does not restart the idle timeout, so the console can poll it.
 #[utoipa::path(get, path = "/staff/tickets", tag = "staff", params(TicketFilter, PageQuery),
     responses((status = OK, body = Page<StaffTicketSummary>)))]
 async fn list_staff_tickets(
     State(state): State<AppState>,
-    _staff: Staff,
+    _staff: PollingStaff,
     Query(filter): Query<TicketFilter>,
     Query(page): Query<PageQuery>,
 ) -> Result<Json<Page<StaffTicketSummary>>> {
