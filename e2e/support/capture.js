@@ -83,8 +83,10 @@ export async function capturePhoneScreen(page, name) {
   await resizeViewport(page, PHONE_VIEWPORTS[0]);
 }
 
-/** Runs axe and saves the whole page at its current width. */
+/** Runs axe and saves the whole page at its current width, or the viewport around a dialog. */
 export async function captureDesktopPage(page, name) {
   await checkAccessibility(page, name);
-  await page.screenshot({ path: getOutputPath(name, page.viewportSize().width), fullPage: true });
+  await page.evaluate(() => window.scrollTo(0, 0));
+  const fullPage = (await page.getByRole('dialog').count()) === 0;
+  await page.screenshot({ path: getOutputPath(name, page.viewportSize().width), fullPage });
 }

@@ -1,0 +1,3 @@
+.page-header > .split-row {
+  min-height: var(--control-height);
+}

@@ -1,0 +1,7 @@
+.signed-amount {
+  white-space: nowrap;
+
+  &[data-credit='true'] {
+    color: var(--color-success);
+  }
+}

@@ -1,0 +1,6 @@
+.splash-page {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  min-height: 100dvh;
+}

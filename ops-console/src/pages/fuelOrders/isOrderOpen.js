@@ -1,0 +1,3 @@
+export function isOrderOpen(order) {
+  return ['authorised', 'dispensing'].includes(order.status);
+}

@@ -1,0 +1,5 @@
+import ImportPage from './ImportPage';
+
+export default function AtmImportPage() {
+  return <ImportPage kind="atms" />;
+}
