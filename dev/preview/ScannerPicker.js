@@ -15,16 +15,22 @@ export default function ScannerPicker({ format, onScan, sandboxUrl }) {
       .then(({ items }) => setScannables(items));
   }, [sandboxUrl]);
 
+  // A camera reports a code on every frame, and the boleto scanner needs two identical reads.
+  function scanCode(value) {
+    onScan(value);
+    if (format === 'itf') onScan(value);
+  }
+
   if (!isFocused) {
     return null;
   }
   return createPortal(
-    <form className="scanner-picker" lang="en" action={(form) => onScan(form.get('value'))}>
+    <form className="scanner-picker" lang="en" action={(form) => scanCode(form.get('value'))}>
       <strong>Point the camera at</strong>
       {scannables
         .filter(({ kind }) => SCANNABLE_KINDS[format].includes(kind))
         .map(({ label, value }) => (
-          <button key={value} type="button" onClick={() => onScan(value)}>
+          <button key={value} type="button" onClick={() => scanCode(value)}>
             {label}
           </button>
         ))}

@@ -1,6 +1,6 @@
 const SUBJECT_ROUTES = {
   account: { name: 'AccountStatus' },
-  bill: { name: 'ScheduledBills' },
+  bill: { name: 'Bill', idParam: 'billId' },
   card: { name: 'Card', idParam: 'cardId' },
   fuel_order: { name: 'FuelOrder', idParam: 'orderId' },
   fuel_reservation: { name: 'FuelCode', idParam: 'reservationId' },

@@ -1,5 +1,6 @@
 import { formatCents } from '../../utils/money';
 import { formatLitres } from '../../utils/units';
+import { buildBillReceiptRows } from '../bills/billRows';
 import { CARD_KIND_LABELS } from '../cards/cardKinds';
 import { FUEL_TYPE_LABELS } from '../fuel/fuelTypes';
 import { describeTransactionType } from '../transactions/transactionTypes';
@@ -52,6 +53,9 @@ function buildCardRows(receipt) {
 }
 
 function buildDetailRows(receipt) {
+  if (receipt.bill) {
+    return [...buildTransferRows(receipt), ...buildBillReceiptRows(receipt.bill)];
+  }
   if (receipt.card) {
     return buildCardRows(receipt);
   }

@@ -1,14 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
 import { sendPix } from '../../../api/pixTransfers';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ScreenLayout from '../../../components/ScreenLayout';
 import Spacer from '../../../components/Spacer';
 import { useAccount } from '../../../hooks/useAccount';
 import { usePayment } from '../../../hooks/usePayment';
-import { spacing } from '../../../theme/layout';
 import { formatCents } from '../../../utils/money';
+import BalanceAfterPayment from '../../payment/BalanceAfterPayment';
 import PaymentAlert from '../../payment/PaymentAlert';
 import PinSheet from '../../payment/PinSheet';
 import TransferNotices from './TransferNotices';
@@ -62,22 +59,8 @@ export default function PixConfirmScreen({ navigation, route }) {
       <TransferNotices lookup={lookup} amountCents={amountCents} />
       <TransferSummary lookup={lookup} amountCents={amountCents} message={message} />
       <Spacer />
-      {!error && account?.availableCents >= amountCents && (
-        <View accessible style={styles.balanceRow}>
-          <AppText variant="detail">Saldo depois do Pix</AppText>
-          <AppText variant="value">{formatCents(account.availableCents - amountCents)}</AppText>
-        </View>
-      )}
+      {!error && <BalanceAfterPayment label="Saldo depois do Pix" amountCents={amountCents} />}
       <PinSheet {...payment.pinSheetProps} />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  balanceRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-});
