@@ -44,7 +44,9 @@ export const CALLERS = {
   },
   driver: {
     includesOperation: (operation) =>
-      operation.scheme === 'driverToken' && !isSignInOperation(operation) && !isEndlessStream(operation),
+      operation.scheme === 'driverToken' &&
+      !isSignInOperation(operation) &&
+      !isEndlessStream(operation),
     createHeader: (_api, { driver }) => toBearerHeader(driver.token),
   },
   station: {

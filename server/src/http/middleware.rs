@@ -5,7 +5,7 @@ use std::time::Instant;
 use axum::Router;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
 use axum::http::HeaderValue;
-use axum::middleware::{Next, from_fn};
+use axum::middleware::{Next, from_fn, map_request};
 use axum::response::{IntoResponse, Response};
 use tower::ServiceBuilder;
 use tower_http::catch_panic::CatchPanicLayer;
@@ -14,9 +14,9 @@ use tower_http::compression::predicate::{DefaultPredicate, Predicate, SizeAbove}
 use tracing::Instrument;
 use uuid::Uuid;
 
+use super::body_limit::{MAX_BODY_BYTES, check_declared_length};
 use super::problem::INTERNAL_ERROR;
 
-const MAX_BODY_BYTES: usize = 64 * 1024;
 const SECURITY_HEADERS: [(&str, &str); 6] = [
     ("cache-control", "no-store"),
     (
@@ -42,6 +42,7 @@ pub fn apply_middleware(router: Router) -> Router {
             .layer(CatchPanicLayer::custom(|_| {
                 INTERNAL_ERROR.with_detail("the handler panicked").into_response()
             }))
+            .layer(map_request(check_declared_length))
             .layer(DefaultBodyLimit::max(MAX_BODY_BYTES)),
     )
 }

@@ -1,5 +1,6 @@
 //! Extractors and middleware that the routes share.
 
+mod body_limit;
 pub mod client_address;
 pub mod csv;
 pub mod driver_auth;

@@ -1,12 +1,10 @@
 //! The multipart body of an application or a PIN recovery.
 
-use std::time::Duration;
-
-use axum::body::{Body, Bytes, HttpBody};
+use axum::body::{Bytes, HttpBody};
 use axum::extract::{DefaultBodyLimit, FromRequest, Request};
-use futures_util::{TryStreamExt, future};
 use serde::de::DeserializeOwned;
 
+use super::body_limit::discard_body;
 use super::extract::Multipart;
 use crate::domain::onboarding::photo::MAX_PHOTO_BYTES;
 use crate::error::{AppError, MALFORMED_REQUEST, PAYLOAD_TOO_LARGE, Result};
@@ -16,7 +14,6 @@ use crate::state::AppState;
 const MAX_APPLICATION_BYTES: usize = 16 * 1024;
 /// Two photos, the application, and the multipart framing.
 const MAX_FORM_BYTES: usize = 2 * MAX_PHOTO_BYTES + 2 * MAX_APPLICATION_BYTES;
-const DISCARD_TIMEOUT: Duration = Duration::from_secs(10);
 
 #[derive(Default)]
 pub struct PhotoForm {
@@ -68,10 +65,4 @@ fn build_size_refusal(part_name: &str, length: u64, max_length: usize) -> AppErr
         .with_detail(format!("{part_name} has {length} bytes, maximum {max_length}"))
         .with_title("O envio é grande demais. Cada foto pode ter até 5 MB.")
         .into()
-}
-
-/// Closing a socket with unread data resets it, and the client then loses the refusal.
-async fn discard_body(body: Body) {
-    let discard_chunks = body.into_data_stream().try_for_each(|_| future::ok(()));
-    tokio::time::timeout(DISCARD_TIMEOUT, discard_chunks).await.ok();
 }

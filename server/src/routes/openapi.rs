@@ -9,6 +9,7 @@ use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
 
 use super::{ApiRouter, build_unthrottled_routes, public, staff};
 use crate::error::Problem;
+use crate::schemas::imports::ImportProgress;
 
 pub(super) const DRIVER_TOKEN: &str = "driverToken";
 pub(super) const STATION_KEY: &str = "stationKey";
@@ -21,7 +22,7 @@ const STAFF_COOKIE: &str = "staffCookie";
         title = "Trecho API",
         description = "The API for drivers, stations, staff and the gateway's webhooks."
     ),
-    components(schemas(Problem))
+    components(schemas(ImportProgress, Problem))
 )]
 struct ApiDocument;
 

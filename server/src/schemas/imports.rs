@@ -65,3 +65,11 @@ pub struct ImportProgress {
     pub written_count: usize,
     pub counts: ImportCounts,
 }
+
+/// One server-sent event of an import.
+#[derive(ToSchema)]
+pub struct ImportEvent {
+    /// An `ImportProgress`.
+    #[schema(content_media_type = "application/json")]
+    pub data: String,
+}

@@ -21,6 +21,7 @@ pub struct ImportOptions {
     pub columns: BTreeMap<ImportField, Option<usize>>,
     /// Text that stands for a missing column or a blank cell. It applies to new records only.
     pub defaults: BTreeMap<ImportField, String>,
+    #[schema(value_type = Vec<usize>)]
     pub excluded_row_numbers: BTreeSet<usize>,
     /// Leaves stored records unchanged.
     pub should_skip_existing: bool,

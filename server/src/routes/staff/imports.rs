@@ -12,7 +12,7 @@ use crate::error::{AppError, Problem, Result};
 use crate::http::extract::{Json, Multipart, Path};
 use crate::http::staff_auth::Staff;
 use crate::routes::ApiRouter;
-use crate::schemas::imports::{ImportPreview, ImportProgress, ImportUpload};
+use crate::schemas::imports::{ImportEvent, ImportPreview, ImportUpload};
 use crate::services::imports;
 use crate::state::AppState;
 
@@ -69,7 +69,7 @@ async fn preview_import(
 #[utoipa::path(post, path = "/staff/imports/{kind}", tag = "staff",
     params(("kind" = inline(ImportKind), Path)),
     request_body(content = ImportUpload, content_type = "multipart/form-data"),
-    responses((status = OK, content_type = "text/event-stream", body = ImportProgress)))]
+    responses((status = OK, content_type = "text/event-stream", body = ImportEvent)))]
 async fn run_import(
     State(state): State<AppState>,
     staff: Staff,

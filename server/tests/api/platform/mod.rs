@@ -1,8 +1,10 @@
 mod events;
 mod http;
+mod key_resolution;
 mod ledger;
 mod logs;
 mod metrics;
+mod openapi;
 pub mod process;
 mod security_headers;
 mod trusted_proxies;
