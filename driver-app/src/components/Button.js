@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { colors } from '../theme/colors';
 import { radii, shadows, sizes, spacing } from '../theme/layout';
@@ -54,13 +54,19 @@ export default function Button({
   const { isLargeText } = useLayoutMetrics();
   const showsIcons = !isLoading && !isLargeText;
 
+  function handlePress() {
+    // The next screen's KeyboardAvoidingView would ignore a keyboard that is already open.
+    if (variant === 'primary') Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.button,
         isLargeText && styles.largeText,

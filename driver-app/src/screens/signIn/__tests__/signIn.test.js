@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
 import { fillField } from '../../../../test-support/fillField';
 import { verifyContact } from '../../../../test-support/onboardingSteps';
 import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
-import { createProblem, NETWORK_ERROR } from '../../../../test-support/stubServer';
+import { createProblem, NETWORK_ERROR, NO_RESPONSE } from '../../../../test-support/stubServer';
 
 const PIN_PROMPT = 'Digite sua senha de 6 números';
 const VERIFIED_SIGN_IN = { token: 'limited-token', nextStep: 'pin' };
@@ -36,6 +37,16 @@ async function signIn(responses) {
   await enterPin(app.user, '481629');
   return app;
 }
+
+test('closes the keyboard before the code screen opens', async () => {
+  const { user } = await startSignIn({ 'POST /auth/code': NO_RESPONSE });
+  await fillField(user, 'Celular ou e-mail', '66990000142');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton(user, 'Receber código');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
 
 test('opens Home after the contact, the code and the PIN', async () => {
   const { server } = await signIn();
