@@ -79,7 +79,11 @@ export default function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={content} />}
       {Icon && showsIcons && <Icon size={22} color={content} style={styles.icon} />}
-      <AppText variant={isTextOnly ? 'value' : 'button'} align={labelAlign} style={{ color: content }}>
+      <AppText
+        variant={isTextOnly ? 'value' : 'button'}
+        align={labelAlign}
+        style={{ color: content }}
+      >
         {label}
       </AppText>
       {TrailingIcon && showsIcons && <TrailingIcon size={22} color={content} style={styles.icon} />}
