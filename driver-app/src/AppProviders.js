@@ -9,7 +9,7 @@ import Toast from 'react-native-toast-message';
 
 import { toastConfig } from './components/toastConfig';
 import { ServicesContext } from './hooks/useServices';
-import { useSyncLifecycle } from './offline/useSyncLifecycle';
+import { useSyncLifecycle } from './hooks/useSyncLifecycle';
 import { spacing } from './theme/layout';
 
 function ToastHost() {

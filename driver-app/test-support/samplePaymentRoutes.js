@@ -17,7 +17,7 @@ function SamplePaymentScreen() {
   return (
     <ScreenLayout>
       <PaymentAlert payment={payment} />
-      <Button label="Confirmar" isDisabled={payment.isDisabled} onPress={payment.start} />
+      <Button label="Confirmar" isDisabled={payment.isDisabled} onPress={payment.requestPin} />
       <PinSheet {...payment.pinSheetProps} />
     </ScreenLayout>
   );

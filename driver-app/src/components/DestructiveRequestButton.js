@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { useApiMutation } from '../hooks/useApiMutation';
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
+import { useServices } from '../hooks/useServices';
 import Button from './Button';
 import ConfirmationSheet from './ConfirmationSheet';
-import { useApiMutation } from '../hooks/useApiMutation';
-import { useReadOnlyCause } from '../hooks/useReadOnlyCause';
-import { useServices } from '../hooks/useServices';
 
 /** A button that asks for confirmation and then runs `request(api)`, which cancels or deletes. */
 export default function DestructiveRequestButton({
@@ -17,7 +17,7 @@ export default function DestructiveRequestButton({
   onSuccess,
 }) {
   const { sync } = useServices();
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useApiMutation({
     request,

@@ -39,7 +39,7 @@ export default function ScannerLayout({
   footer,
 }) {
   const { ScannerView } = useDevice().camera;
-  const { status, request } = usePermission('camera');
+  const { status, requestPermission } = usePermission('camera');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const isCameraActive = status === 'granted' && !hasCameraFailed;
@@ -100,7 +100,7 @@ export default function ScannerLayout({
           permission="camera"
           status={status}
           reason={permissionReason}
-          onRequest={request}
+          onRequest={requestPermission}
         />
       )}
       {hasCameraFailed && (

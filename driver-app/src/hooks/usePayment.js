@@ -72,7 +72,7 @@ export function usePayment({ summary, request, resultRoute, onSuccess }) {
     await markUnknown(idempotencyKey);
   }
 
-  async function submit(pin) {
+  async function sendRequest(pin) {
     const idempotencyKey = device.createUuid();
     const requestedAt = selectServerTime(stores.account.getState());
     let response;
@@ -90,5 +90,5 @@ export function usePayment({ summary, request, resultRoute, onSuccess }) {
       <BoldText>{formatCents(summary.amountCents)}</BoldText> · {summary.label} {summary.recipient}
     </>
   );
-  return usePinPrompt({ description, restriction, submit });
+  return usePinPrompt({ description, restriction, sendRequest });
 }

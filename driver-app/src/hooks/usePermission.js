@@ -18,11 +18,11 @@ export function usePermission(name) {
   // The driver may come back from Settings with a different status.
   useEffect(() => device.appState.subscribe(() => refetch()), [device, refetch]);
 
-  async function request() {
+  async function requestPermission() {
     const newStatus = await device.permissions.request(name);
     queryClient.setQueryData(queryKey, newStatus);
     return newStatus;
   }
 
-  return { status, request, openSettings: device.permissions.openSettings };
+  return { status, requestPermission };
 }

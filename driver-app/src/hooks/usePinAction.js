@@ -9,11 +9,11 @@ import { useServices } from './useServices';
 export function usePinAction({ description, request, onSuccess }) {
   const { api, device } = useServices();
 
-  async function submit(pin) {
+  async function sendRequest(pin) {
     const response = await request(api, { pin });
     device.haptics.playSuccess();
     await onSuccess?.(response);
   }
 
-  return usePinPrompt({ description, restriction: usePinRestriction(), submit });
+  return usePinPrompt({ description, restriction: usePinRestriction(), sendRequest });
 }

@@ -4,15 +4,15 @@ import { Keyboard } from 'react-native';
 import { useServices } from './useServices';
 
 /**
- * The state behind `usePayment` and `usePinAction`. When `submit(pin)` rejects, a PIN error stays
+ * The state behind `usePayment` and `usePinAction`. When `sendRequest(pin)` rejects, a PIN error stays
  * in the sheet, and any other closes the sheet and becomes `error`.
  */
-export function usePinPrompt({ description, restriction, submit }) {
+export function usePinPrompt({ description, restriction, sendRequest }) {
   const { device, sync } = useServices();
   const [isVisible, setIsVisible] = useState(false);
   const [error, setError] = useState(null);
 
-  function start() {
+  function requestPin() {
     Keyboard.dismiss();
     setError(null);
     setIsVisible(true);
@@ -20,7 +20,7 @@ export function usePinPrompt({ description, restriction, submit }) {
 
   async function submitPin(pin) {
     try {
-      await submit(pin);
+      await sendRequest(pin);
     } catch (submitError) {
       if (submitError.isPinError) {
         throw submitError;
@@ -35,7 +35,7 @@ export function usePinPrompt({ description, restriction, submit }) {
   }
 
   return {
-    start,
+    requestPin,
     error,
     clearError: () => setError(null),
     restriction,

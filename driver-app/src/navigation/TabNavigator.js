@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { useRecentReceiptsSync } from '../offline/recentReceipts';
+import { useRecentReceiptsSync } from '../hooks/useRecentReceipts';
 import { usePushNotifications } from '../screens/notifications/usePushNotifications';
 import { usePixKeysPrefetch } from '../screens/pix/keys/usePixKeys';
 import { findTabRoute } from './routes';

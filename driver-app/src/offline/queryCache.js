@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
-import { CACHE_VERSION } from './accountStorage';
+import { CACHE_VERSION } from '../stores/accountStorage';
 
 // Android cannot read an AsyncStorage value above 2 MB.
 const MAX_STORED_QUERY_COUNT = 150;

@@ -1,4 +1,4 @@
-import { CACHE_VERSION } from '../offline/accountStorage';
+import { CACHE_VERSION } from './accountStorage';
 import { createPersistedStore } from './createPersistedStore';
 
 /** Holds the last response of `GET /account`. */

@@ -1,4 +1,4 @@
-import { createAccountStorage } from '../offline/accountStorage';
+import { createAccountStorage } from './accountStorage';
 import { createAccountStore } from './accountStore';
 import { createConnectionStore } from './connectionStore';
 import { createPersistedStore } from './createPersistedStore';

@@ -3,7 +3,7 @@ import 'dayjs/locale/pt-br';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
 import utc from 'dayjs/plugin/utc';
 
-import { capitalise } from './text';
+import { capitaliseText } from './text';
 
 dayjs.extend(customParseFormat);
 dayjs.extend(utc);
@@ -76,7 +76,7 @@ export function formatRelativeDateTime(instant, now = Date.now()) {
 export function formatDayHeading(calendarDate, now = Date.now()) {
   const { date, dayName, isCurrentYear } = compareWithToday(calendarDate, now);
   const format = isCurrentYear ? 'dddd, D [de] MMMM' : 'D [de] MMMM [de] YYYY';
-  return capitalise(dayName ?? date.format(format).replace('-feira', ''));
+  return capitaliseText(dayName ?? date.format(format).replace('-feira', ''));
 }
 
 export function formatAge(instant, now = Date.now()) {

@@ -1,4 +1,4 @@
-export function capitalise(text) {
+export function capitaliseText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -8,7 +8,7 @@ import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatRelativeDateTime } from '../../utils/dates';
-import { capitalise } from '../../utils/text';
+import { capitaliseText } from '../../utils/text';
 
 const STAGE_MARKERS = {
   done: { icon: Check, tone: 'success', label: 'Concluído' },
@@ -40,7 +40,7 @@ export default function ReviewTimeline({
       <Stage
         state="done"
         title={submissionTitle}
-        subtitle={submittedAt && capitalise(formatRelativeDateTime(submittedAt, serverTime))}
+        subtitle={submittedAt && capitaliseText(formatRelativeDateTime(submittedAt, serverTime))}
       />
       <Stage state={isApproved ? 'done' : 'current'} {...review} />
       <Stage state={isApproved ? 'done' : 'upcoming'} {...result} />

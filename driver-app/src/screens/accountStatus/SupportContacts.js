@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
 import { useDevice } from '../../hooks/useDevice';
-import { useTerms } from '../terms/useTerms';
+import { useTerms } from '../../hooks/useTerms';
 
 export default function SupportContacts() {
   const { links } = useDevice();

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { activateCard } from '../../api/cards';
 import ScreenLayout from '../../components/ScreenLayout';
-import { useStepBack } from '../onboarding/useStepBack';
+import { useFormExit } from '../../hooks/useFormExit';
+import { useStepBack } from '../../hooks/useStepBack';
 import PaymentAlert from '../payment/PaymentAlert';
 import PinSheet from '../payment/PinSheet';
-import { useFormExit } from '../truck/useFormExit';
 import CardPinForm from './CardPinForm';
 import LastDigitsForm from './LastDigitsForm';
 import { useCardAction } from './useCardAction';
@@ -27,12 +27,12 @@ export default function CardActivationScreen({ navigation, route }) {
 
   function acceptLastDigits(digits) {
     setLast4(digits);
-    if (cardPin) activation.start();
+    if (cardPin) activation.requestPin();
   }
 
   function acceptCardPin(digits) {
     setCardPin(digits);
-    activation.start();
+    activation.requestPin();
   }
 
   return (

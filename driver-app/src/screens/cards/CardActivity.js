@@ -8,7 +8,7 @@ import Tag from '../../components/Tag';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate, formatRelativeDateTime } from '../../utils/dates';
 import { formatCents, formatSignedCents } from '../../utils/money';
-import { capitalise } from '../../utils/text';
+import { capitaliseText } from '../../utils/text';
 import { describeTransactionType } from '../transactions/transactionTypes';
 import { describeDeclineReason } from './declineReasons';
 
@@ -39,7 +39,7 @@ function AuthorisationItem({ authorisation, serverTime }) {
   const { kind, merchantName, amountCents, transactionId, createdAt } = authorisation;
   const { icon, label } = describeTransactionType(kind === 'purchase' ? 'card' : 'atm');
   const { note, ...outcomeProps } = describeOutcome(authorisation);
-  const timeText = capitalise(formatRelativeDateTime(createdAt, serverTime));
+  const timeText = capitaliseText(formatRelativeDateTime(createdAt, serverTime));
 
   return (
     <ListItem

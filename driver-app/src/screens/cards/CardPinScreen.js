@@ -23,7 +23,7 @@ export default function CardPinScreen({ navigation, route }) {
 
   function requestAccountPin(newCardPin) {
     setCardPin(newCardPin);
-    change.start();
+    change.requestPin();
   }
 
   return (

@@ -9,7 +9,7 @@ import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
 import ScreenLayout from '../../components/ScreenLayout';
 import StatusHero from '../../components/StatusHero';
-import PinActionFooter from '../profile/PinActionFooter';
+import PinActionFooter from '../payment/PinActionFooter';
 import { useCardAction } from './useCardAction';
 
 /** Replaces the virtual card. A physical one needs an address, and so `CardRequestScreen`. */

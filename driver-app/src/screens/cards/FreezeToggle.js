@@ -8,7 +8,7 @@ import AlertBanner from '../../components/AlertBanner';
 import ToggleRow from '../../components/ToggleRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDevice } from '../../hooks/useDevice';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { spacing } from '../../theme/layout';
 import PinSheet from '../payment/PinSheet';
 import ActionError from './ActionError';
@@ -18,7 +18,7 @@ import { useCardAction } from './useCardAction';
 export default function FreezeToggle({ card: { id: cardId, last4, status } }) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   const isFrozen = status === 'frozen';
   const freezing = useApiMutation({
     request: (api) => freezeCard(api, { cardId }),
@@ -39,7 +39,7 @@ export default function FreezeToggle({ card: { id: cardId, last4, status } }) {
       freezing.mutate();
     } else {
       freezing.reset();
-      unfreezing.start();
+      unfreezing.requestPin();
     }
   }
 

@@ -6,8 +6,8 @@ import Truck from 'lucide-react-native/icons/truck';
 
 import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
+import NavigationItem from '../../components/NavigationItem';
 import { usePaymentRestriction } from '../../hooks/usePaymentRestriction';
-import NavigationItem from '../profile/NavigationItem';
 import CardFace from './CardFace';
 import { isActivated } from './cardStatus';
 import DeliveryPanel from './DeliveryPanel';

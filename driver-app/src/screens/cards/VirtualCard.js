@@ -5,9 +5,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import AlertBanner from '../../components/AlertBanner';
 import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
+import NavigationItem from '../../components/NavigationItem';
 import { usePaymentRestriction } from '../../hooks/usePaymentRestriction';
 import PinSheet from '../payment/PinSheet';
-import NavigationItem from '../profile/NavigationItem';
 import ActionError from './ActionError';
 import CardDetailsPanel from './CardDetailsPanel';
 import CardFace from './CardFace';
@@ -46,7 +46,7 @@ export default function VirtualCard({ card }) {
               title="Ver dados do cartão"
               subtitle="Pede a sua senha"
               isDisabled={isDisabled}
-              onPress={reveal.start}
+              onPress={reveal.requestPin}
             />
             <ActionError error={reveal.error} />
           </>

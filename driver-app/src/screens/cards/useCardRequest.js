@@ -3,8 +3,8 @@ import { useFormik } from 'formik';
 
 import { replaceCard, requestPhysicalCard } from '../../api/cards';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useFormExit } from '../../hooks/useFormExit';
 import { addressSchema, toAddressValues } from '../address/address';
-import { useFormExit } from '../truck/useFormExit';
 import { useCardAction } from './useCardAction';
 
 /** Converts the server's `address.cep` to the form's `cep`. */
@@ -41,7 +41,7 @@ export function useCardRequest({ savedAddress, replacedCardId }) {
   });
 
   function startOrder() {
-    return replacedCardId ? replacement.start() : firstOrder.mutate();
+    return replacedCardId ? replacement.requestPin() : firstOrder.mutate();
   }
 
   async function sendOrder(api, request, fields) {

@@ -7,10 +7,10 @@ import HeaderChip from '../../components/HeaderChip';
 import PagedList from '../../components/PagedList';
 import PanelRow from '../../components/PanelRow';
 import QueryFallback from '../../components/QueryFallback';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ReportSkeleton from '../../components/ReportSkeleton';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useApiListQuery } from '../../hooks/useApiQuery';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import CashbackItem from './CashbackItem';
 import CashbackSummary from './CashbackSummary';
 

@@ -13,7 +13,7 @@ import FuelHoldLayout, { createAmountPreset } from './FuelHoldLayout';
 import FuelTypeOptions from './FuelTypeOptions';
 import { getDieselPrice } from './pricing';
 import StationOfflineBanner from './StationOfflineBanner';
-import { useStoreFuelOrder } from './useFuelOrder';
+import { useFuelOrderCacheWriter } from './useFuelOrder';
 import { usePump } from './usePump';
 
 const DIESEL_PRESETS = [100_000, 200_000].map(createAmountPreset);
@@ -51,7 +51,7 @@ export default function FuelAmountScreen({ navigation, route }) {
     request: (api, { pin, idempotencyKey }) =>
       authoriseFuel(api, { ...order, pin }, idempotencyKey),
     resultRoute: { name: 'FuelOrder', idParam: 'orderId' },
-    onSuccess: useStoreFuelOrder(),
+    onSuccess: useFuelOrderCacheWriter(),
   });
 
   function selectFullTank() {

@@ -43,7 +43,7 @@ export default function FuelHoldLayout({
         label={actionLabel}
         trailingIcon={ArrowRight}
         isDisabled={payment.isDisabled || Boolean(blocker) || cents === 0 || exceedsBalance}
-        onPress={payment.start}
+        onPress={payment.requestPin}
       />
     </>
   );

@@ -8,20 +8,20 @@ import { StyleSheet, View } from 'react-native';
 import { cancelFuelOrder } from '../../api/fuelOrders';
 import AppText from '../../components/AppText';
 import DestructiveRequestButton from '../../components/DestructiveRequestButton';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import StatusHero from '../../components/StatusHero';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useDevice } from '../../hooks/useDevice';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServerTime } from '../../hooks/useServerTime';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { formatCents } from '../../utils/money';
 import NotificationPrompt from '../notifications/NotificationPrompt';
 import OrderCountdown from './OrderCountdown';
 import PumpSummary from './PumpSummary';
-import { useStoreFuelOrder } from './useFuelOrder';
+import { useFuelOrderCacheWriter } from './useFuelOrder';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
@@ -60,7 +60,7 @@ function ConfirmationNumber({ value }) {
 
 /** A whole screen for an `authorised` or `dispensing` order. */
 export default function OpenFuelOrder({ order, updatedAt, onDeadline }) {
-  const storeOrder = useStoreFuelOrder();
+  const storeOrder = useFuelOrderCacheWriter();
   const pullToRefresh = usePullToRefresh();
   const serverTime = useServerTime(COUNTDOWN_INTERVAL_MS);
   const phase = getPhase(order, serverTime);
@@ -86,12 +86,14 @@ export default function OpenFuelOrder({ order, updatedAt, onDeadline }) {
   );
 
   return (
-    <ScreenLayout isInverse leading="close" footer={isAuthorised && cancelButton} {...pullToRefresh}>
+    <ScreenLayout
+      isInverse
+      leading="close"
+      footer={isAuthorised && cancelButton}
+      {...pullToRefresh}
+    >
       <ReadOnlyBanner updatedAt={updatedAt} />
-      <StatusHero
-        {...hero}
-        titleVariant="display"
-      >
+      <StatusHero {...hero} titleVariant="display">
         <AppText color="textSecondary" align="center" numberOfLines={3}>
           {isAuthorised ? `Pode abastecer no ${order.station.name}` : order.station.name}
         </AppText>

@@ -22,7 +22,7 @@ export function useFuelOrder(orderId) {
 }
 
 /** Returns a function that hands an order from a response to `useFuelOrder`. */
-export function useStoreFuelOrder() {
+export function useFuelOrderCacheWriter() {
   const { queryClient } = useServices();
   return (order) => queryClient.setQueryData(getQueryKey(order.id), order);
 }

@@ -5,7 +5,7 @@ import { usePayment } from '../../hooks/usePayment';
 import FuelHoldLayout, { createAmountPreset } from '../fuel/FuelHoldLayout';
 import FuelTypeOptions from '../fuel/FuelTypeOptions';
 import { useFuelType } from '../truck/useTruck';
-import { useStoreReservation } from './useFuelReservation';
+import { useReservationCacheWriter } from './useFuelReservation';
 
 const PRESETS = [100_000, 200_000, 300_000].map(createAmountPreset);
 
@@ -18,7 +18,7 @@ export default function FuelReservationScreen() {
     request: (api, { pin, idempotencyKey }) =>
       createFuelReservation(api, { fuelType, maxCents, pin }, idempotencyKey),
     resultRoute: { name: 'FuelCode', idParam: 'reservationId' },
-    onSuccess: useStoreReservation(),
+    onSuccess: useReservationCacheWriter(),
   });
 
   return (

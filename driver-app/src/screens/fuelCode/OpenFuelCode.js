@@ -10,28 +10,28 @@ import KeyValueList from '../../components/KeyValueList';
 import PageHeading from '../../components/PageHeading';
 import Panel from '../../components/Panel';
 import QrCode from '../../components/QrCode';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import Spacer from '../../components/Spacer';
 import { useAccount } from '../../hooks/useAccount';
 import { useDevice } from '../../hooks/useDevice';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useServerTime } from '../../hooks/useServerTime';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { radii, spacing } from '../../theme/layout';
 import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { groupCharacters } from '../../utils/masks';
 import { formatCents } from '../../utils/money';
-import { capitalise } from '../../utils/text';
+import { capitaliseText } from '../../utils/text';
 import { FUEL_TYPE_LABELS } from '../fuel/fuelTypes';
-import { useStoreReservation } from './useFuelReservation';
+import { useReservationCacheWriter } from './useFuelReservation';
 
 function CodePanel({ reservation, serverTime }) {
   const { fuelCode, fuelType, maxCents, expiresAt } = reservation;
   const { isShort } = useLayoutMetrics();
   const details = [
     { label: `${FUEL_TYPE_LABELS[fuelType]} até`, value: formatCents(maxCents) },
-    { label: 'Vale até', value: capitalise(formatRelativeDateTime(expiresAt, serverTime)) },
+    { label: 'Vale até', value: capitaliseText(formatRelativeDateTime(expiresAt, serverTime)) },
   ];
 
   return (
@@ -52,7 +52,7 @@ function CancelButton({ reservation }) {
       message={`Ele deixa de valer e a reserva de ${formatCents(reservation.maxCents)} volta para o saldo.`}
       confirmLabel="Sim, cancelar"
       request={(api) => cancelFuelReservation(api, reservation.id)}
-      onSuccess={useStoreReservation()}
+      onSuccess={useReservationCacheWriter()}
     />
   );
 }
@@ -61,7 +61,7 @@ function CancelButton({ reservation }) {
 export default function OpenFuelCode({ reservation }) {
   const { display } = useDevice();
   const account = useAccount();
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   const serverTime = useServerTime();
   const isValid = serverTime < Date.parse(reservation.expiresAt);
 

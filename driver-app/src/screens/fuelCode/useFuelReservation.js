@@ -50,7 +50,7 @@ export function useFuelReservation(requestedId) {
 }
 
 /** Returns a function that keeps a reservation from a response. */
-export function useStoreReservation() {
+export function useReservationCacheWriter() {
   const { queryClient, stores } = useServices();
   return (reservation) => {
     queryClient.setQueryData(getQueryKey(reservation.id), reservation);

@@ -1,10 +1,11 @@
 import ErrorState from '../../components/ErrorState';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
+import RestrictionBanner from '../../components/RestrictionBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useAccount } from '../../hooks/useAccount';
 import { usePaymentRestriction } from '../../hooks/usePaymentRestriction';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import BalancePanel from './BalancePanel';
 import HomeHeader from './HomeHeader';
 import HomeSkeleton from './HomeSkeleton';
@@ -12,7 +13,6 @@ import MonthCashback from './MonthCashback';
 import OpenOperations from './OpenOperations';
 import QuickActions from './QuickActions';
 import RecentTransactions from './RecentTransactions';
-import RestrictionBanner from './RestrictionBanner';
 
 function AccountOverview({ account }) {
   const restriction = usePaymentRestriction();

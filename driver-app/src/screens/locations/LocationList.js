@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import PagedList from '../../components/PagedList';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import SearchField from '../../components/SearchField';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import LocationPlaceholder from './LocationPlaceholder';
 
 function CardSeparator() {

@@ -18,7 +18,7 @@ function PositionPlaceholder({ geolocation, permissionReason }) {
         reason={`Sem ela, busque por cidade ou rodovia. ${permissionReason}`}
         actionVariant="secondary"
         isCompact={isShort}
-        onRequest={geolocation.permission.request}
+        onRequest={geolocation.permission.requestPermission}
       />
     );
   }

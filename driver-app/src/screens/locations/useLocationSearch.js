@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useApiListQuery } from '../../hooks/useApiQuery';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useOfflineLocations } from './useOfflineLocations';
 import { usePosition } from './usePosition';
 
@@ -19,7 +19,7 @@ export function useLocationSearch({ kind, request, params }) {
   const geolocation = usePosition();
   const { position } = geolocation;
   const offlineLocations = useOfflineLocations(kind);
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   const hasCriteria = Boolean(position || query);
 
   const list = useApiListQuery({

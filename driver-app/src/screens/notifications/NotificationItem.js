@@ -5,7 +5,7 @@ import BoldText from '../../components/BoldText';
 import ListItem from '../../components/ListItem';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { CURRENCY_PREFIX } from '../../utils/money';
-import { capitalise } from '../../utils/text';
+import { capitaliseText } from '../../utils/text';
 import { ACCOUNT_CATEGORY, OPTIONAL_CATEGORIES } from './categories';
 import { openSubject } from './subjectRoutes';
 
@@ -15,13 +15,18 @@ export default function NotificationItem({ notification, serverTime }) {
   const [isNew] = useState(!notification.isRead);
   const { title, body, category, createdAt } = notification;
   const { icon, tone } = OPTIONAL_CATEGORIES[category] ?? ACCOUNT_CATEGORY;
-  const time = capitalise(formatRelativeDateTime(createdAt, serverTime));
+  const time = capitaliseText(formatRelativeDateTime(createdAt, serverTime));
 
   return (
     <ListItem
       icon={icon}
       tone={tone}
-      overline={<>{isNew && <BoldText color="accentText">Nova · </BoldText>}{time}</>}
+      overline={
+        <>
+          {isNew && <BoldText color="accentText">Nova · </BoldText>}
+          {time}
+        </>
+      }
       title={title}
       subtitle={body.replaceAll('R$ ', CURRENCY_PREFIX)}
       hasChevron={false}

@@ -4,12 +4,12 @@ import AppText from '../../components/AppText';
 import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
 import QueryFallback from '../../components/QueryFallback';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import ToggleRow from '../../components/ToggleRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useProfile } from '../../hooks/useProfile';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { ACCOUNT_CATEGORY, OPTIONAL_CATEGORIES } from './categories';
 import NotificationPrompt from './NotificationPrompt';
 
@@ -17,7 +17,7 @@ const TITLE = 'Avisos no celular';
 
 export default function NotificationPreferencesScreen() {
   const profile = useProfile();
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   // The scope sends quick successive changes in order.
   const saving = useApiMutation({
     request: saveNotificationPreferences,

@@ -3,7 +3,7 @@ import { usePermission } from '../../hooks/usePermission';
 
 /** Offers the notification permission. With `isHiddenAfterRefusal`, it asks only once. */
 export default function NotificationPrompt({ reason, isHiddenAfterRefusal = false }) {
-  const { status, request } = usePermission('notifications');
+  const { status, requestPermission } = usePermission('notifications');
   const isRefused = status === 'denied' || status === 'blocked';
   const isVisible = status === 'undetermined' || (isRefused && !isHiddenAfterRefusal);
 
@@ -13,7 +13,7 @@ export default function NotificationPrompt({ reason, isHiddenAfterRefusal = fals
       permission="notifications"
       status={status}
       reason={reason}
-      onRequest={request}
+      onRequest={requestPermission}
     />
   ) : null;
 }

@@ -9,11 +9,11 @@ import IconButton from '../../components/IconButton';
 import PagedList from '../../components/PagedList';
 import PanelRow from '../../components/PanelRow';
 import QueryFallback from '../../components/QueryFallback';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiListQuery } from '../../hooks/useApiQuery';
 import { useServerTime } from '../../hooks/useServerTime';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import NotificationItem from './NotificationItem';
 import NotificationPrompt from './NotificationPrompt';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { registerPushDevice } from '../../api/notifications';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { usePermission } from '../../hooks/usePermission';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
 import { useServices } from '../../hooks/useServices';
 import { openSubject } from './subjectRoutes';
 
@@ -11,7 +11,7 @@ import { openSubject } from './subjectRoutes';
 function usePushRegistration() {
   const { api, device } = useServices();
   const isGranted = usePermission('notifications').status === 'granted';
-  const isOnline = useReadOnlyCause() === null;
+  const isOnline = !useIsReadOnly();
   const needsRegistration = useRef(true);
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
+import { useStepBack } from '../../hooks/useStepBack';
 import AddressStep from './AddressStep';
 import ContactStep from './ContactStep';
 import PersonalDataStep from './PersonalDataStep';
@@ -12,7 +13,6 @@ import ReviewStep from './ReviewStep';
 import StepHeader from './StepHeader';
 import { findCurrentStepIndex, STEPS } from './steps';
 import { resumeSubmittedApplication } from './submission';
-import { useStepBack } from './useStepBack';
 
 const STEP_COMPONENTS = {
   phone: ContactStep,

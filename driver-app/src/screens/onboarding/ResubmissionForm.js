@@ -7,6 +7,7 @@ import ConfirmationSheet from '../../components/ConfirmationSheet';
 import PageHeading from '../../components/PageHeading';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useDevice } from '../../hooks/useDevice';
+import { useStepBack } from '../../hooks/useStepBack';
 import { formatCalendarDate } from '../../utils/dates';
 import { maskCpf } from '../../utils/masks';
 import { useApplicationStatus } from '../accountStatus/useApplicationStatus';
@@ -19,7 +20,6 @@ import { toApplicationFields } from './personalData';
 import PersonalDataStep from './PersonalDataStep';
 import PhotosStep from './PhotosStep';
 import { findRefusedStep } from './steps';
-import { useStepBack } from './useStepBack';
 
 const STEP_COMPONENTS = {
   personalData: PersonalDataStep,

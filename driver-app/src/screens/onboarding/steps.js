@@ -1,7 +1,7 @@
 import { setIn } from 'formik';
 
 import { addressSchema } from '../address/address';
-import { formatContact } from '../signIn/contact';
+import { formatContact } from '../contact/contact';
 import { personalDataSchema } from './personalData';
 
 function createContactStep(kind) {

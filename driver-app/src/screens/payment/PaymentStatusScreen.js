@@ -18,7 +18,7 @@ import { buildResultRoute } from '../../navigation/paymentDestinations';
 import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
-import { capitalise } from '../../utils/text';
+import { capitaliseText } from '../../utils/text';
 
 /** Follows a stored attempt. It is forgotten once the driver leaves with its outcome known. */
 function useAttempt(navigation, idempotencyKey) {
@@ -51,7 +51,7 @@ function AttemptDetails({ attempt: { summary, requestedAt } }) {
   const items = [
     { label: summary.label, value: summary.recipient },
     { label: 'Valor', value: formatCents(summary.amountCents) },
-    { label: 'Pedido', value: capitalise(formatRelativeDateTime(requestedAt, serverTime)) },
+    { label: 'Pedido', value: capitaliseText(formatRelativeDateTime(requestedAt, serverTime)) },
   ];
   return (
     <Panel>
@@ -69,7 +69,10 @@ function describeOutcome({ status, refusalTitle }) {
         title: 'Pagamento não realizado',
         description: refusalTitle ?? 'O pedido não foi concluído e já está cancelado.',
       },
-      advice: { title: 'Nada saiu da sua conta.', message: 'Se ainda quiser pagar, pode fazer de novo.' },
+      advice: {
+        title: 'Nada saiu da sua conta.',
+        message: 'Se ainda quiser pagar, pode fazer de novo.',
+      },
     };
   }
   return {
@@ -78,7 +81,10 @@ function describeOutcome({ status, refusalTitle }) {
       title: 'Processando',
       description: 'A conexão caiu antes de a resposta chegar. Conferimos assim que ela voltar.',
     },
-    advice: { title: 'Não precisa enviar de novo.', message: 'Este pagamento nunca sai duas vezes.' },
+    advice: {
+      title: 'Não precisa enviar de novo.',
+      message: 'Este pagamento nunca sai duas vezes.',
+    },
   };
 }
 

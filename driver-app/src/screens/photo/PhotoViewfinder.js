@@ -17,7 +17,7 @@ import { PHOTO_KINDS } from './photoKinds';
 export default function PhotoViewfinder({ kind, onCapture, onClose }) {
   const { title, facing, instruction, guidePath } = PHOTO_KINDS[kind];
   const { camera, haptics } = useDevice();
-  const { status, request } = usePermission('camera');
+  const { status, requestPermission } = usePermission('camera');
   const cameraRef = useRef(null);
   const [cameraState, setCameraState] = useState('starting');
   const isCameraActive = status === 'granted' && cameraState !== 'failed';
@@ -66,7 +66,7 @@ export default function PhotoViewfinder({ kind, onCapture, onClose }) {
           permission="camera"
           status={status}
           reason="Precisamos da foto para confirmar quem você é."
-          onRequest={request}
+          onRequest={requestPermission}
         />
       )}
       {cameraState === 'failed' && (

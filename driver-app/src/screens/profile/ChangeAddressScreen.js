@@ -3,14 +3,14 @@ import { FormikProvider, useFormik } from 'formik';
 import { changeAddress } from '../../api/profile';
 import DiscardChangesSheet from '../../components/DiscardChangesSheet';
 import QueryFallback from '../../components/QueryFallback';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
+import SaveFooter from '../../components/SaveFooter';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useProfile } from '../../hooks/useProfile';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { addressSchema, toAddressValues } from '../address/address';
 import AddressFields from '../address/AddressFields';
-import SaveFooter from '../truck/SaveFooter';
-import { useFormExit } from '../truck/useFormExit';
 
 const TITLE = 'Meu endereço';
 

@@ -10,12 +10,12 @@ import PageHeading from '../../components/PageHeading';
 import ScreenLayout from '../../components/ScreenLayout';
 import { usePinAction } from '../../hooks/usePinAction';
 import { useServices } from '../../hooks/useServices';
-import { capitalise } from '../../utils/text';
-import { useStepBack } from '../onboarding/useStepBack';
-import VerificationCodeForm from '../signIn/VerificationCodeForm';
+import { useStepBack } from '../../hooks/useStepBack';
+import { capitaliseText } from '../../utils/text';
+import VerificationCodeForm from '../contact/VerificationCodeForm';
+import PinActionFooter from '../payment/PinActionFooter';
 import { CONTACT_KINDS } from './contactKinds';
 import NewContactForm from './NewContactForm';
-import PinActionFooter from './PinActionFooter';
 
 function CodeStep({ contact, onVerified }) {
   const { api } = useServices();
@@ -43,7 +43,7 @@ function ConfirmationStep({ kind, contact, onDone }) {
     description: `Para trocar o ${noun} da conta`,
     request: (api, { pin }) => changeContact(api, { contact, pin }),
     onSuccess() {
-      Toast.show({ type: 'success', text1: `${capitalise(noun)} alterado.` });
+      Toast.show({ type: 'success', text1: `${capitaliseText(noun)} alterado.` });
       onDone();
     },
   });

@@ -59,7 +59,7 @@ export default function ChangePinScreen({ navigation }) {
 
   function requestCurrentPin(pin) {
     setNewPin(pin);
-    change.start();
+    change.requestPin();
   }
 
   function renderContent() {

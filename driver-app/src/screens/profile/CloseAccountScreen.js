@@ -13,8 +13,8 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { usePinAction } from '../../hooks/usePinAction';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServices } from '../../hooks/useServices';
+import PinActionFooter from '../payment/PinActionFooter';
 import ClosureBlockers from './ClosureBlockers';
-import PinActionFooter from './PinActionFooter';
 
 function ClosureEffects({ onExportPress }) {
   return (

@@ -7,9 +7,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
+import NavigationItem from '../../components/NavigationItem';
 import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { formatCents } from '../../utils/money';
-import NavigationItem from './NavigationItem';
 
 const BLOCKERS = {
   balance: {

@@ -19,7 +19,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useDevice } from '../../hooks/useDevice';
 import { usePinAction } from '../../hooks/usePinAction';
 import { toCalendarDate } from '../../utils/dates';
-import PinActionFooter from './PinActionFooter';
+import PinActionFooter from '../payment/PinActionFooter';
 
 function ExportResult({ driverData }) {
   const device = useDevice();

@@ -9,10 +9,10 @@ import ScreenLayout from '../../components/ScreenLayout';
 import { usePinRestriction } from '../../hooks/usePaymentRestriction';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
+import { formatContact } from '../contact/contact';
+import ContactField from '../contact/ContactField';
+import { ignoreResendRefusal } from '../contact/resendDelay';
 import PaymentAlert from '../payment/PaymentAlert';
-import { formatContact } from '../signIn/contact';
-import ContactField from '../signIn/ContactField';
-import { ignoreResendRefusal } from '../signIn/resendDelay';
 import { CONTACT_KINDS } from './contactKinds';
 
 export default function NewContactForm({ kind, initialContact, onCodeSent }) {

@@ -5,17 +5,17 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import AlertBanner from '../../components/AlertBanner';
 import KeyValueList from '../../components/KeyValueList';
 import ListPanel from '../../components/ListPanel';
+import NavigationItem from '../../components/NavigationItem';
 import Panel from '../../components/Panel';
 import QueryFallback from '../../components/QueryFallback';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import SectionHeader from '../../components/SectionHeader';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { formatCalendarDate, formatDate } from '../../utils/dates';
 import { maskCep, maskCpf, maskPhone } from '../../utils/masks';
 import { formatAddress } from '../address/address';
-import NavigationItem from './NavigationItem';
 
 const LINE_BREAK_OPPORTUNITY = '\u200b';
 

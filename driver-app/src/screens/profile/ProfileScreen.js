@@ -14,15 +14,15 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
 import ListPanel from '../../components/ListPanel';
+import NavigationItem from '../../components/NavigationItem';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import SectionHeader from '../../components/SectionHeader';
 import { useAccount } from '../../hooks/useAccount';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
+import { useTerms } from '../../hooks/useTerms';
 import AppLockToggle from '../appLock/AppLockToggle';
 import SignOutButton from '../signIn/SignOutButton';
-import { useTerms } from '../terms/useTerms';
 import AccountPanel from './AccountPanel';
-import NavigationItem from './NavigationItem';
 
 function MenuSection({ title, children }) {
   return (

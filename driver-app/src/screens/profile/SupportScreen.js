@@ -6,11 +6,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import AlertBanner from '../../components/AlertBanner';
 import ListPanel from '../../components/ListPanel';
 import ListSkeleton from '../../components/ListSkeleton';
+import NavigationItem from '../../components/NavigationItem';
 import ScreenLayout from '../../components/ScreenLayout';
 import SectionHeader from '../../components/SectionHeader';
+import { useTerms } from '../../hooks/useTerms';
 import SupportContacts from '../accountStatus/SupportContacts';
-import { useTerms } from '../terms/useTerms';
-import NavigationItem from './NavigationItem';
 
 export default function SupportScreen() {
   const { isLoading, error, refetch } = useTerms();

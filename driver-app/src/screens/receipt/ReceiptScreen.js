@@ -5,9 +5,9 @@ import Toast from 'react-native-toast-message';
 
 import Button from '../../components/Button';
 import QueryFallback from '../../components/QueryFallback';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useDevice } from '../../hooks/useDevice';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { toBrasiliaTime } from '../../utils/dates';
 import FuelReceiptExtras from './FuelReceiptExtras';

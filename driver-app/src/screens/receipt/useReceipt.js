@@ -1,6 +1,6 @@
 import { getReceipt } from '../../api/statement';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useRecentReceipts } from '../../offline/recentReceipts';
+import { useRecentReceipts } from '../../hooks/useRecentReceipts';
 
 /** Loads a receipt. The copy in the stored statement page is used while it is the newer one. */
 export function useReceipt(transactionId) {

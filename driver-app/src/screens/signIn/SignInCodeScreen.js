@@ -5,8 +5,8 @@ import PageHeading from '../../components/PageHeading';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useServices } from '../../hooks/useServices';
 import { SIGN_IN_PIN_ROUTES } from '../../navigation/initialRoutes';
-import { getContactKind } from './contact';
-import VerificationCodeForm from './VerificationCodeForm';
+import { getContactKind } from '../contact/contact';
+import VerificationCodeForm from '../contact/VerificationCodeForm';
 
 function buildNextRoutes({ nextStep, purpose }) {
   const isStolenPhone = purpose === 'stolenPhone';

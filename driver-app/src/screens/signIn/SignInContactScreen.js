@@ -9,9 +9,9 @@ import PageHeading from '../../components/PageHeading';
 import ScreenLayout from '../../components/ScreenLayout';
 import Spacer from '../../components/Spacer';
 import { useServices } from '../../hooks/useServices';
-import { contactSchema, formatContact } from './contact';
-import ContactField from './ContactField';
-import { ignoreResendRefusal } from './resendDelay';
+import { contactSchema, formatContact } from '../contact/contact';
+import ContactField from '../contact/ContactField';
+import { ignoreResendRefusal } from '../contact/resendDelay';
 
 const validationSchema = object({ contact: contactSchema });
 

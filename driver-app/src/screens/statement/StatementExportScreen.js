@@ -8,11 +8,11 @@ import Button from '../../components/Button';
 import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
 import OptionCards from '../../components/OptionCards';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import SectionHeader from '../../components/SectionHeader';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useServerTime } from '../../hooks/useServerTime';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import { buildRecentPeriod, formatDateRange } from './periods';
 import PeriodSheet from './PeriodSheet';
 import { useStatementExport } from './useStatementExport';
@@ -27,7 +27,7 @@ const FILE_TYPE_OPTIONS = [
 
 export default function StatementExportScreen({ route }) {
   const serverTime = useServerTime();
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   const [period, setPeriod] = useState(
     route.params?.period ?? buildRecentPeriod(DEFAULT_DAY_COUNT, serverTime),
   );

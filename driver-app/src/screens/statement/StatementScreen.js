@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import IconButton from '../../components/IconButton';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import SegmentedControl from '../../components/SegmentedControl';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
 import SearchControls from './SearchControls';
 import StatementList from './StatementList';
 import StatementPlaceholder from './StatementPlaceholder';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { listTransactions } from '../../api/statement';
 import { useApiListQuery } from '../../hooks/useApiQuery';
-import { useRecentReceipts } from '../../offline/recentReceipts';
+import { useRecentReceipts } from '../../hooks/useRecentReceipts';
 
 function filterStoredItems(items, filter) {
   return items.filter(({ direction, type }) => ['all', direction, type].includes(filter));

@@ -4,11 +4,11 @@ import { useState } from 'react';
 
 import AlertBanner from '../../components/AlertBanner';
 import Button from '../../components/Button';
+import RestrictionBanner from '../../components/RestrictionBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import SegmentedControl from '../../components/SegmentedControl';
 import { usePaymentRestriction } from '../../hooks/usePaymentRestriction';
 import { useServerTime } from '../../hooks/useServerTime';
-import RestrictionBanner from '../home/RestrictionBanner';
 import LocationList from '../locations/LocationList';
 import { useFuelType, useTruck } from '../truck/useTruck';
 import DieselPicker from './DieselPicker';

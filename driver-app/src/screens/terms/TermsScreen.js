@@ -8,8 +8,8 @@ import ScreenLayout from '../../components/ScreenLayout';
 import SegmentedControl from '../../components/SegmentedControl';
 import Skeleton from '../../components/Skeleton';
 import SkeletonGroup from '../../components/SkeletonGroup';
+import { useTerms } from '../../hooks/useTerms';
 import { spacing } from '../../theme/layout';
-import { useTerms } from './useTerms';
 
 const DOCUMENT_OPTIONS = [
   { value: 'terms', label: 'Termos de uso' },

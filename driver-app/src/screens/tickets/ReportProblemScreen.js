@@ -11,11 +11,11 @@ import FormikTextField from '../../components/FormikTextField';
 import ListPanel from '../../components/ListPanel';
 import OptionCards from '../../components/OptionCards';
 import QueryFallback from '../../components/QueryFallback';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import SectionHeader from '../../components/SectionHeader';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { formatDate } from '../../utils/dates';
 import { useReceipt } from '../receipt/useReceipt';
 import TransactionItem from '../transactions/TransactionItem';
@@ -37,7 +37,7 @@ const reportSchema = object({
 });
 
 function ReportForm({ navigation, receipt }) {
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   const report = useApiMutation({ request: createTicket, onSuccess: useTicketCacheWriter() });
   const form = useFormik({
     initialValues: { topic: '', details: '' },

@@ -5,10 +5,10 @@ import { addTicketMessage } from '../../api/tickets';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import DiscardChangesSheet from '../../components/DiscardChangesSheet';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import TextField from '../../components/TextField';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { READ_ONLY_MESSAGE } from './tickets';
 import { useTicketCacheWriter } from './useTicket';
 
@@ -16,7 +16,7 @@ import { useTicketCacheWriter } from './useTicket';
 export default function TicketReply({ ticket: { id: ticketId, status } }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [message, setMessage] = useState('');
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   const cacheTicket = useTicketCacheWriter();
   const reply = useApiMutation({
     request: addTicketMessage,

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListItem from '../../components/ListItem';
 import Tag from '../../components/Tag';
 import { formatRelativeDay } from '../../utils/dates';
-import { capitalise } from '../../utils/text';
+import { capitaliseText } from '../../utils/text';
 import { formatQuantity, formatWholeLitres } from '../../utils/units';
 import { formatCentsPerKm, formatKmPerLitre } from './economyText';
 
@@ -17,7 +17,7 @@ export default function FillUpItem({ fillUp, serverTime }) {
   const navigation = useNavigation();
   const { orderId, settledAt, litresMilli, odometerKm, kmPerLitre } = fillUp;
   const details = [
-    capitalise(formatRelativeDay(settledAt, serverTime)),
+    capitaliseText(formatRelativeDay(settledAt, serverTime)),
     formatWholeLitres(litresMilli),
     odometerKm != null && formatQuantity(odometerKm, 'km'),
   ];

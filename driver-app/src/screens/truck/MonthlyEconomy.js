@@ -9,7 +9,7 @@ import SectionHeader from '../../components/SectionHeader';
 import SegmentedControl from '../../components/SegmentedControl';
 import { formatMonthAbbreviation, formatMonthName } from '../../utils/dates';
 import { CENTS_PER_REAL, formatCents, formatFigure } from '../../utils/money';
-import { capitalise } from '../../utils/text';
+import { capitaliseText } from '../../utils/text';
 import {
   formatCompactNumber,
   formatNumber,
@@ -102,7 +102,7 @@ export default function MonthlyEconomy({ months }) {
           onSelect={setSelectedMonth}
         />
         <Divider />
-        <SectionHeader title={capitalise(formatMonthName(summary.month))} />
+        <SectionHeader title={capitaliseText(formatMonthName(summary.month))} />
         <KeyValueList items={listFigures(summary)} />
       </Panel>
     </>

@@ -10,17 +10,17 @@ import FormikTextField from '../../components/FormikTextField';
 import ListItem from '../../components/ListItem';
 import ListPanel from '../../components/ListPanel';
 import QueryFallback from '../../components/QueryFallback';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
+import SaveFooter from '../../components/SaveFooter';
 import ScreenLayout from '../../components/ScreenLayout';
 import ToggleRow from '../../components/ToggleRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import ReadOnlyBanner from '../../offline/ReadOnlyBanner';
+import { useFormExit } from '../../hooks/useFormExit';
 import { formatDate } from '../../utils/dates';
 import { formatLitres, formatQuantity } from '../../utils/units';
 import { formatKmPerLitre } from './economyText';
-import SaveFooter from './SaveFooter';
 import { odometerReadingSchema } from './truckSchemas';
-import { useFormExit } from './useFormExit';
 
 const TITLE = 'Quilometragem';
 

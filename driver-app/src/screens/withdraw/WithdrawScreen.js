@@ -1,10 +1,10 @@
 import { listAtms } from '../../api/locations';
+import RestrictionBanner from '../../components/RestrictionBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import SectionHeader from '../../components/SectionHeader';
 import { usePaymentRestriction } from '../../hooks/usePaymentRestriction';
 import PhysicalCardButton from '../cards/PhysicalCardButton';
 import { useCards } from '../cards/useCards';
-import RestrictionBanner from '../home/RestrictionBanner';
 import LocationList from '../locations/LocationList';
 import { useLocationSearch } from '../locations/useLocationSearch';
 import AtmCard from './AtmCard';

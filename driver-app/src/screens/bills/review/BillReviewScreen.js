@@ -62,7 +62,7 @@ export default function BillReviewScreen({ navigation, route }) {
         <Button
           label={`${scheduledFor ? 'Agendar' : 'Pagar'} ${formatCents(amountCents)}`}
           isDisabled={payment.isDisabled || fundsError !== null}
-          onPress={payment.start}
+          onPress={payment.requestPin}
         />
       )}
     </>

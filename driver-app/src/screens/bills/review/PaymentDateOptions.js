@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import OptionCards from '../../../components/OptionCards';
 import SectionHeader from '../../../components/SectionHeader';
-import { capitalise } from '../../../utils/text';
+import { capitaliseText } from '../../../utils/text';
 import { formatBillDay } from '../billDates';
 import ScheduleSheet from './ScheduleSheet';
 
@@ -17,7 +17,7 @@ export default function PaymentDateOptions({ lookup, scheduledFor, onChange }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const formatDay = (date) => formatBillDay(date, lookup.lookupDate);
   const restriction = getScheduleRestriction(lookup);
-  const scheduleText = scheduledFor ? capitalise(formatDay(scheduledFor)) : 'Escolha o dia';
+  const scheduleText = scheduledFor ? capitaliseText(formatDay(scheduledFor)) : 'Escolha o dia';
   const options = [
     { value: 'now', label: 'Agora', description: `Compensa ${formatDay(lookup.clearingDate)}` },
     {

@@ -7,7 +7,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useLayoutMetrics } from '../../../theme/useLayoutMetrics';
 import { formatCalendarDate } from '../../../utils/dates';
 import { formatBillDay, getExecutionDate } from '../billDates';
-import MonthCalendar from './MonthCalendar';
+import ScheduleCalendar from './ScheduleCalendar';
 
 function getDefaultDate({ dueDate, calendar }) {
   if (!dueDate) return getExecutionDate(calendar.firstDate, calendar);
@@ -41,7 +41,7 @@ export default function ScheduleSheet({ lookup, initialDate, onConfirm, onClose 
       footer={footer}
       onClose={onClose}
     >
-      <MonthCalendar
+      <ScheduleCalendar
         calendar={calendar}
         selectedDate={selectedDate}
         executionDate={executionDate}

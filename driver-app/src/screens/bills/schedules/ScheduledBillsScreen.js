@@ -6,9 +6,9 @@ import EmptyState from '../../../components/EmptyState';
 import PagedList from '../../../components/PagedList';
 import PanelRow from '../../../components/PanelRow';
 import QueryFallback from '../../../components/QueryFallback';
+import ReadOnlyBanner from '../../../components/ReadOnlyBanner';
 import ScreenLayout from '../../../components/ScreenLayout';
 import SegmentedControl from '../../../components/SegmentedControl';
-import ReadOnlyBanner from '../../../offline/ReadOnlyBanner';
 import BillItem from './BillItem';
 import { useBillList } from './useBills';
 

@@ -12,13 +12,13 @@ import ListPanel from '../../../components/ListPanel';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useDevice } from '../../../hooks/useDevice';
-import { useReadOnlyCause } from '../../../hooks/useReadOnlyCause';
+import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { KEY_TYPES } from './keyTypes';
 
 export default function KeySheet({ pixKey, onClose }) {
   const { sharing } = useDevice();
   const copyText = useCopyText();
-  const isReadOnly = Boolean(useReadOnlyCause());
+  const isReadOnly = useIsReadOnly();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const removal = useApiMutation({
     request: removePixKey,

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 
 import Button from '../../../components/Button';
-import { useReadOnlyCause } from '../../../hooks/useReadOnlyCause';
+import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 
 export default function NewKeyButton({ isDisabled = false }) {
   const navigation = useNavigation();
-  const isReadOnly = Boolean(useReadOnlyCause());
+  const isReadOnly = useIsReadOnly();
   return (
     <Button
       icon={Plus}

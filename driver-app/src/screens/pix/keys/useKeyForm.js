@@ -7,7 +7,7 @@ import { lazy, object } from 'yup';
 import { requestContactCode, verifyContactCode } from '../../../api/contacts';
 import { registerPixKey } from '../../../api/pixKeys';
 import { useServices } from '../../../hooks/useServices';
-import { emailSchema, formatContact, phoneSchema } from '../../signIn/contact';
+import { emailSchema, formatContact, phoneSchema } from '../../contact/contact';
 
 const CONTACT_FIELDS = { phone: { phone: phoneSchema }, email: { email: emailSchema } };
 const validationSchema = lazy(({ keyType }) => object(CONTACT_FIELDS[keyType]));

@@ -59,7 +59,7 @@ export default function LimitPanel({ limit }) {
         <AlertBanner
           icon={Clock}
           actionLabel={cancellation.isDisabled ? undefined : 'Cancelar aumento'}
-          onActionPress={cancellation.start}
+          onActionPress={cancellation.requestPin}
         >
           Sobe para <BoldText>{formatCents(pendingIncrease.limitCents)}</BoldText>{' '}
           {formatRelativeDateTime(pendingIncrease.effectiveAt, serverTime)}.

@@ -7,7 +7,7 @@ import Button from '../../../components/Button';
 import ScreenLayout from '../../../components/ScreenLayout';
 import Tag from '../../../components/Tag';
 import { formatCents, formatWholeReais } from '../../../utils/money';
-import { capitalise } from '../../../utils/text';
+import { capitaliseText } from '../../../utils/text';
 import PaymentAlert from '../../payment/PaymentAlert';
 import PinSheet from '../../payment/PinSheet';
 import { LIMIT_PERIODS } from './limitPeriods';
@@ -19,7 +19,7 @@ const REDUCTION_TAG = { tone: 'success', icon: Zap, label: 'Vale na hora' };
 
 export default function PixLimitEditScreen({ navigation, route }) {
   const { period, limitCents: currentCents, maxLimitCents } = route.params.limit;
-  const title = capitalise(LIMIT_PERIODS[period].name);
+  const title = capitaliseText(LIMIT_PERIODS[period].name);
   // Zero is a valid limit, so null marks that nothing has been entered.
   const [enteredCents, setEnteredCents] = useState(null);
   const limitCents = enteredCents ?? 0;
@@ -39,7 +39,7 @@ export default function PixLimitEditScreen({ navigation, route }) {
       <Button
         label={isIncrease ? 'Pedir aumento' : 'Salvar limite'}
         isDisabled={change.isDisabled || enteredCents === null || error !== null}
-        onPress={change.start}
+        onPress={change.requestPin}
       />
     </>
   );

@@ -9,13 +9,13 @@ import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import Panel from '../../../components/Panel';
 import QrCode from '../../../components/QrCode';
-import { useReadOnlyCause } from '../../../hooks/useReadOnlyCause';
+import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
 
 export default function ReceiveCodePanel({ code }) {
   const navigation = useNavigation();
-  const isReadOnly = Boolean(useReadOnlyCause());
+  const isReadOnly = useIsReadOnly();
   const { keyId, amountCents, brCode } = code;
   const StatusIcon = isReadOnly ? WifiOff : Loader;
 

@@ -48,7 +48,7 @@ export default function PixConfirmScreen({ navigation, route }) {
         <Button
           label={`Enviar ${formatCents(amountCents)}`}
           isDisabled={payment.isDisabled || amountError !== null}
-          onPress={payment.start}
+          onPress={payment.requestPin}
         />
       )}
     </>

@@ -54,7 +54,7 @@ function RefundForm({ receipt }) {
 
   async function confirmRefund() {
     const isValid = await form.submitForm();
-    if (isValid) payment.start();
+    if (isValid) payment.requestPin();
   }
 
   if (!refundableCents && !isConfirming) return <RefundUnavailable receipt={receipt} />;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 
-import AlertBanner from '../../components/AlertBanner';
+import AlertBanner from './AlertBanner';
 
 // Read-only mode has a banner of its own, which can show together with one of these.
 const BANNERS = {

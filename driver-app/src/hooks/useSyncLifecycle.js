@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { startEventStream } from '../offline/eventStream';
+import { startRecovery } from '../offline/recovery';
 import { selectSignedInToken } from '../stores/sessionStore';
-import { startEventStream } from './eventStream';
-import { startRecovery } from './recovery';
 
 /** Keeps the data current while the app is signed in, connected and in the foreground. */
 export function useSyncLifecycle({ device, stores, sync }) {

@@ -1,11 +1,11 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import AlertBanner from '../components/AlertBanner';
 import { READ_ONLY_RESTRICTIONS } from '../hooks/usePaymentRestriction';
 import { useReadOnlyCause } from '../hooks/useReadOnlyCause';
 import { useServerTime } from '../hooks/useServerTime';
 import { formatRelativeDateTime } from '../utils/dates';
+import AlertBanner from './AlertBanner';
 
 const ICONS = { offline: WifiOff, server_error: CloudAlert };
 

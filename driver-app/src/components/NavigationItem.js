@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import ListItem from '../../components/ListItem';
+import ListItem from './ListItem';
 
 export default function NavigationItem({ routeName, params, ...listItemProps }) {
   const navigation = useNavigation();

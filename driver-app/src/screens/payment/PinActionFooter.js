@@ -1,13 +1,13 @@
 import Button from '../../components/Button';
-import PaymentAlert from '../payment/PaymentAlert';
-import PinSheet from '../payment/PinSheet';
+import PaymentAlert from './PaymentAlert';
+import PinSheet from './PinSheet';
 
 /** The pinned button of a `usePinAction`, with its refusal and its PIN sheet. */
 export default function PinActionFooter({ action, ...buttonProps }) {
   return (
     <>
       <PaymentAlert payment={action} />
-      <Button isDisabled={action.isDisabled} onPress={action.start} {...buttonProps} />
+      <Button isDisabled={action.isDisabled} onPress={action.requestPin} {...buttonProps} />
       <PinSheet {...action.pinSheetProps} />
     </>
   );

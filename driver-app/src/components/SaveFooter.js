@@ -1,10 +1,10 @@
-import AlertBanner from '../../components/AlertBanner';
-import Button from '../../components/Button';
-import { useReadOnlyCause } from '../../hooks/useReadOnlyCause';
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
+import AlertBanner from './AlertBanner';
+import Button from './Button';
 
 /** A form's pinned action, under the message of its last failed save. */
 export default function SaveFooter({ errorMessage, isSaving, onSave }) {
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
   return (
     <>
       {errorMessage ? <AlertBanner tone="danger" message={errorMessage} /> : null}

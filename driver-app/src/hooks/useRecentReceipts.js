@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
 import { listRecentReceipts } from '../api/statement';
-import { useAccount } from '../hooks/useAccount';
-import { useApiQuery } from '../hooks/useApiQuery';
-import { useReadOnlyCause } from '../hooks/useReadOnlyCause';
-import { useServices } from '../hooks/useServices';
-import { OFFLINE_QUERY_OPTIONS } from './queryCache';
+import { OFFLINE_QUERY_OPTIONS } from '../offline/queryCache';
+import { useAccount } from './useAccount';
+import { useApiQuery } from './useApiQuery';
+import { useIsReadOnly } from './useIsReadOnly';
+import { useServices } from './useServices';
 
 const QUERY_KEY = ['recentReceipts'];
 // Bounds the age of the details that Home's transactions do not show.
@@ -30,7 +30,7 @@ function isRefreshDue({ data, dataUpdatedAt, error, errorUpdatedAt }, recentTran
 export function useRecentReceiptsSync() {
   const { api, queryClient } = useServices();
   const account = useAccount();
-  const isReadOnly = useReadOnlyCause() !== null;
+  const isReadOnly = useIsReadOnly();
 
   useEffect(() => {
     const queryState = queryClient.getQueryState(QUERY_KEY) ?? {};

@@ -1,5 +1,5 @@
-import { getTerms } from '../../api/onboarding';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { getTerms } from '../api/onboarding';
+import { useApiQuery } from './useApiQuery';
 
 const STALE_TIME_MS = 60 * 60 * 1000;
 

@@ -9,7 +9,7 @@ import IconButton from '../../../components/IconButton';
 import Panel from '../../../components/Panel';
 import { spacing } from '../../../theme/layout';
 import { useLayoutMetrics } from '../../../theme/useLayoutMetrics';
-import { capitalise } from '../../../utils/text';
+import { capitaliseText } from '../../../utils/text';
 import { addToDate, isClearingDay } from '../billDates';
 import CalendarDay from './CalendarDay';
 
@@ -28,7 +28,7 @@ function listWeeks(monthStart) {
   );
 }
 
-export default function MonthCalendar({
+export default function ScheduleCalendar({
   calendar,
   selectedDate,
   executionDate,
@@ -65,7 +65,7 @@ export default function MonthCalendar({
           onPress={() => setMonthStart(addToDate(monthStart, -1, 'month'))}
         />
         <AppText variant="barTitle" role="heading" align="center" style={styles.cell}>
-          {capitalise(dayjs(monthStart).format('MMMM YYYY'))}
+          {capitaliseText(dayjs(monthStart).format('MMMM YYYY'))}
         </AppText>
         <IconButton
           icon={ChevronRight}

@@ -1,0 +1,5 @@
+import { useReadOnlyCause } from './useReadOnlyCause';
+
+export function useIsReadOnly() {
+  return useReadOnlyCause() !== null;
+}
