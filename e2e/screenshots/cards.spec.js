@@ -36,7 +36,7 @@ test('virtual card', async ({ api, app, driver, page }) => {
   await app.setOnline(true);
 
   await page.getByRole('switch').click();
-  await app.expectText('Compras e saques são recusados');
+  await app.expectText('Recusa compras e saques');
   await app.failRequests('POST /card/details', GATEWAY_OUTAGE);
   await app.pressButton(/Ver dados do cartão/);
   await app.enterPin(driver.pin);
@@ -57,6 +57,7 @@ test('physical card', async ({ api, app, driver, page }) => {
   await page.getByRole('radio', { name: 'No meu endereço' }).click();
   await app.pressButton('Confirmar pedido');
   await app.expectText('Pedido recebido');
+  await expect(app.getText('Cartão pedido')).toBeInViewport();
   await expect(app.getText('Cartão pedido')).not.toBeInViewport();
   await app.capture('physical-requested');
   const cardId = await getCardId(driver, 'physical');

@@ -5,8 +5,8 @@ export default function CardPinForm({ title, onSubmit }) {
     <NewPinForm
       length={4}
       title={title}
-      description="São 4 números, para usar na maquininha e no caixa 24 horas."
-      confirmationDescription="Não anote no cartão e não conte a ninguém, nem ao Trecho."
+      description="São 4 números, para comprar e sacar."
+      confirmationDescription="Não conte a ninguém, nem ao Trecho."
       onSubmit={onSubmit}
     />
   );

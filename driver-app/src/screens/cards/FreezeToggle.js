@@ -31,7 +31,7 @@ export default function FreezeToggle({ card: { id: cardId, last4, status } }) {
     request: (api, { pin }) => unfreezeCard(api, { cardId, pin }),
     onSuccess: () => Toast.show({ type: 'success', text1: 'Cartão desbloqueado.' }),
   });
-  const subtitle = isFrozen ? 'Compras e saques são recusados' : 'Desbloqueie quando quiser';
+  const subtitle = isFrozen ? 'Recusa compras e saques' : 'Desbloqueie quando quiser';
 
   function changeStatus(shouldFreeze) {
     if (shouldFreeze) {

@@ -60,7 +60,7 @@ export default function PhysicalCard({ card, holderName }) {
       <>
         <DeliveryPanel card={card} />
         <ListPanel>
-          <NavigationItem {...replacementProps} subtitle="Se errou o endereço ou ele não chegou" />
+          <NavigationItem {...replacementProps} subtitle="Endereço errado ou extravio" />
         </ListPanel>
       </>
     );
