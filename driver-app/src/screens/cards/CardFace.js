@@ -114,13 +114,13 @@ const styles = StyleSheet.create({
   holder: { maxWidth: '60%', gap: spacing.xs },
   number: {
     fontFamily: fontFamilies.mono,
-    fontSize: 19,
+    fontSize: 20,
     lineHeight: 24,
     color: colors.textOnInverse,
   },
   name: {
     fontFamily: fontFamilies.bold,
-    fontSize: 12,
+    fontSize: 13,
     letterSpacing: 0.6,
     color: colors.textOnInverseSecondary,
   },
