@@ -27,6 +27,11 @@ function TimelineItem({ entry }) {
           {tag && <Tag {...tag} />}
         </div>
         <small>{detail}</small>
+        {entry.kind === 'transaction' && (
+          <small>
+            <code>{entry.id}</code>
+          </small>
+        )}
       </div>
       <div>
         {entry.amountCents != null && <SignedAmount amountCents={entry.amountCents} />}

@@ -16,6 +16,7 @@ import SegmentedControl from '../../components/SegmentedControl';
 import Tag from '../../components/Tag';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { formatStationCnpj } from '../../labels/fields';
 import { formatCents, formatInteger, formatWholeLitres, MISSING_VALUE } from '../../utils/numbers';
 import { formatCity, formatHighway } from '../../utils/text';
 import { getStationTag } from './getStationTag';
@@ -38,7 +39,9 @@ const COLUMNS = [
         <Link className="row-link" to={`/stations/${station.id}`}>
           {station.name}
         </Link>
-        <small>{formatCity(station)}</small>
+        <small>
+          {formatCity(station)} · {formatStationCnpj(station.cnpj)}
+        </small>
       </>
     ),
   },
