@@ -1,6 +1,6 @@
 CREATE TYPE ticket_kind AS ENUM (
     'driver_report', 'late_settlement', 'price_deviation', 'long_fill_up', 'unknown_payment',
-    'card_shortfall', 'closed_account_credit'
+    'card_shortfall', 'closed_account_credit', 'conflicting_payment_result'
 );
 CREATE TYPE ticket_status AS ENUM ('open', 'answered', 'closed');
 

@@ -9,6 +9,7 @@ use sqlx::postgres::{PgListener, PgPoolOptions};
 use uuid::Uuid;
 
 use super::Event;
+use crate::services::background::run_with_timeout;
 use crate::state::AppState;
 
 const CHANNEL_NAME: &str = "trecho_events";
@@ -29,7 +30,8 @@ pub async fn relay_events(state: AppState) {
     let sender = async {
         loop {
             tokio::time::sleep(BATCH_INTERVAL).await;
-            if let Err(error) = send_batches(&state, replica_id).await {
+            let task = async { Ok(send_batches(&state, replica_id).await?) };
+            if let Err(error) = run_with_timeout(&state, task).await {
                 tracing::warn!(%error, "failed to send events to other replicas");
             }
         }

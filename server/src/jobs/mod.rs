@@ -13,6 +13,7 @@ pub mod workers;
 use futures_util::future::{BoxFuture, join_all};
 
 use crate::error::Result;
+use crate::services::background::run_with_timeout;
 use crate::state::AppState;
 
 const MAX_BATCHES_PER_RUN: usize = 200;
@@ -26,9 +27,11 @@ pub struct Job {
 
 impl Job {
     /// Returns false if it stopped at `MAX_BATCHES_PER_RUN`, when rows may still be due.
-    async fn run_until_idle(self, state: &AppState) -> Result<bool> {
+    pub async fn run_until_idle(self, state: &AppState) -> Result<bool> {
         for _ in 0..MAX_BATCHES_PER_RUN {
-            if state.shutdown.is_cancelled() || (self.run_batch)(state).await? == 0 {
+            if state.shutdown.is_cancelled()
+                || run_with_timeout(state, (self.run_batch)(state)).await? == 0
+            {
                 return Ok(true);
             }
         }

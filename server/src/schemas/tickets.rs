@@ -18,6 +18,7 @@ pub enum TicketKind {
     UnknownPayment,
     CardShortfall,
     ClosedAccountCredit,
+    ConflictingPaymentResult,
 }
 
 pub struct NewTicket {

@@ -11,8 +11,9 @@ use super::notifications::notify_driver;
 use super::text_input::{require_line, require_reason};
 use super::unit_of_work::UnitOfWork;
 use crate::db::adjustments::{self, Review};
-use crate::db::fuel::orders::find_order;
+use crate::db::fuel::orders::{find_order, get_net_charge};
 use crate::db::tickets::staff_view::find_ticket;
+use crate::domain::cents::Cents;
 use crate::domain::fuel::order::FuelOrderStatus;
 use crate::domain::ledger::{Direction, SystemAccount, TransactionType};
 use crate::error::{OrNotFound, Refusal, Result, is_constraint_violation, require_valid_amount};
@@ -36,6 +37,11 @@ const ORDER_ALREADY_ADJUSTED: Refusal = Refusal::new(
     "order_already_adjusted",
     "Este abastecimento já tem um ajuste deste tipo, lançado ou aguardando aprovação.",
 );
+const AMOUNT_EXCEEDS_CHARGE: Refusal = Refusal::new(
+    422,
+    "amount_exceeds_charge",
+    "O valor passa do que o motorista pagou por este abastecimento.",
+);
 const ORDER_STILL_OPEN: Refusal =
     Refusal::new(409, "order_still_open", "Conclua ou cancele o abastecimento antes do ajuste.");
 const SECOND_ADMIN_REQUIRED: Refusal =
@@ -57,7 +63,8 @@ pub async fn request_adjustment(
     let current_time = work.current_time;
     let account = ledger::lock_account(&mut work, request.account_id).await?;
     if let Some(order_id) = request.fuel_order_id {
-        require_ended_order(&mut work, &account, order_id).await?;
+        let balance_change = request.direction.apply_sign(request.amount_cents);
+        require_adjustable_order(&mut work, &account, order_id, balance_change).await?;
     } else if request.direction == Direction::Out {
         ledger::require_funds(&account, request.amount_cents)?;
     }
@@ -92,6 +99,11 @@ pub async fn approve_adjustment(
         return Err(SECOND_ADMIN_REQUIRED.with_detail("the caller is the requester").into());
     }
     let mut account = ledger::lock_account(&mut work, adjustment.account_id).await?;
+    // The order may have been reversed since the request.
+    if let Some(order_id) = adjustment.fuel_order_id {
+        let balance_change = adjustment.direction.apply_sign(adjustment.amount_cents);
+        require_adjustable_order(&mut work, &account, order_id, balance_change).await?;
+    }
     let transaction = post_adjustment(&mut work, &mut account, adjustment).await?;
     notify_driver(&mut work, build_notification(&transaction)).await?;
 
@@ -116,15 +128,22 @@ pub async fn reject_adjustment(
     commit_adjustment(work, admin_id, AuditAction::AdjustmentRejected, adjustment_id).await
 }
 
-async fn require_ended_order(
+/// Refuses an open order, and a `balance_change` that would return more than the driver paid.
+async fn require_adjustable_order(
     work: &mut UnitOfWork,
     account: &LockedAccount,
     order_id: Uuid,
+    balance_change: Cents,
 ) -> Result<()> {
     let order = find_order(work, order_id).await?;
     let order = order.filter(|order| order.account_id == account.id).or_not_found("fuel order")?;
     if matches!(order.status, FuelOrderStatus::Authorised | FuelOrderStatus::Dispensing) {
         return Err(ORDER_STILL_OPEN.with_detail(format!("status is {:?}", order.status)).into());
+    }
+    let net_charge = get_net_charge(work, &order).await?;
+    if balance_change > net_charge {
+        let detail = format!("amount_cents {balance_change} exceeds the net charge {net_charge}");
+        return Err(AMOUNT_EXCEEDS_CHARGE.with_detail(detail).into());
     }
     Ok(())
 }

@@ -3,6 +3,7 @@
 pub mod accounts;
 pub mod adjustments;
 pub mod audit;
+pub mod background;
 pub mod bills;
 pub mod cards;
 pub mod fuel;

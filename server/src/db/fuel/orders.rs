@@ -71,6 +71,25 @@ pub async fn find_order(
     select_orders!("WHERE id = $1", order_id).fetch_optional(connection).await
 }
 
+/// Returns what the driver has paid the station for `order`, after adjustments and a reversal.
+pub async fn get_net_charge(
+    connection: &mut PgConnection,
+    order: &FuelOrder,
+) -> sqlx::Result<Cents> {
+    sqlx::query_scalar!(
+        r#"SELECT -COALESCE(sum(amount_cents), 0)::bigint AS "net_cents!: Cents" FROM postings
+           WHERE transaction_id = ANY (ARRAY(
+               SELECT id FROM transactions WHERE id = $2 OR original_transaction_id = $2
+               UNION ALL
+               SELECT transaction_id FROM adjustments
+               WHERE fuel_order_id = $1 AND status = 'approved'))"#,
+        order.id,
+        order.transaction_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 /// Lists the authorised orders of the account and of the pump: at most one of each.
 pub async fn list_conflicting_orders(
     connection: &mut PgConnection,

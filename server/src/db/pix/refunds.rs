@@ -17,6 +17,19 @@ pub async fn find_sent_pix(
         .await
 }
 
+pub async fn find_pix_to_other_bank(
+    connection: &mut PgConnection,
+    end_to_end_id: &str,
+) -> sqlx::Result<Option<Transaction>> {
+    select_transactions!(
+        "WHERE end_to_end_id = $1 AND transaction_type = 'pix_out'
+           AND EXISTS (SELECT FROM outgoing_payments WHERE transaction_id = transactions.id)",
+        end_to_end_id,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
 /// Returns the total of the pending and completed refunds of each transaction that has any.
 pub async fn sum_refunds(
     connection: &mut PgConnection,

@@ -10,6 +10,7 @@ use crate::domain::cards::{AuthorisationStatus, DeclineReason};
 use crate::error::{OrNotFound, Result, require_valid_amount};
 use crate::schemas::cards::overview::CardAuthorisation;
 use crate::schemas::cards::webhooks::CardOperation;
+use crate::services::background::process_batch;
 use crate::services::ledger::{self, LockedAccount};
 use crate::services::notifications::notify_driver;
 use crate::services::unit_of_work::UnitOfWork;
@@ -40,16 +41,20 @@ pub async fn reverse_authorisation(state: &AppState, operation: &CardOperation) 
 pub async fn expire_card_holds(state: &AppState) -> Result<usize> {
     let expired_holds =
         list_expired_holds(&mut *state.pool.acquire().await?, state.clock.now()).await?;
-    for CardAuthorisation { card_id, id, .. } in &expired_holds {
-        let mut work = UnitOfWork::begin(state).await?;
-        let mut account = lock_card_account(&mut work, *card_id).await?;
-        // A capture or another replica may have ended the hold since it was listed.
-        let stored =
-            find_authorisation(&mut work, *card_id, id).await?.or_not_found("authorisation")?;
-        release_open_hold(&mut work, &mut account, stored, AuthorisationStatus::Expired).await?;
-        work.commit().await?;
-    }
-    Ok(expired_holds.len())
+    process_batch(expired_holds, |authorisation| expire_hold(state, authorisation)).await
+}
+
+async fn expire_hold(
+    state: &AppState,
+    CardAuthorisation { card_id, id, .. }: CardAuthorisation,
+) -> Result<()> {
+    let mut work = UnitOfWork::begin(state).await?;
+    let mut account = lock_card_account(&mut work, card_id).await?;
+    // A capture or another replica may have ended the hold since it was listed.
+    let stored =
+        find_authorisation(&mut work, card_id, &id).await?.or_not_found("authorisation")?;
+    release_open_hold(&mut work, &mut account, stored, AuthorisationStatus::Expired).await?;
+    Ok(work.commit().await?)
 }
 
 async fn release_open_hold(

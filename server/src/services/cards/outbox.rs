@@ -15,6 +15,7 @@ use crate::domain::cards::{CardStatus, is_four_digits};
 use crate::error::Result;
 use crate::gateway::cards::{self as gateway, CardOrder, IssuedCard};
 use crate::schemas::cards::overview::Card;
+use crate::services::background::spawn_and_wait;
 use crate::services::ledger;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
@@ -22,16 +23,11 @@ use crate::state::AppState;
 const ISSUANCE_TIMEOUT: Duration = Duration::from_secs(3);
 pub(super) const RETRY_DELAY: SignedDuration = SignedDuration::from_secs(30);
 
-/// Sends the account's unissued cards to the processor, and waits up to `ISSUANCE_TIMEOUT`. That is
-/// a task of its own, because axum drops the handler when the caller disconnects.
+/// Sends the account's unissued cards to the processor, and waits up to `ISSUANCE_TIMEOUT`.
 pub async fn issue_cards_with_timeout(state: &AppState, account_id: Uuid) {
-    let state = state.clone();
-    let issuance = tokio::spawn(async move {
-        if let Err(error) = issue_requested_cards(&state, account_id).await {
-            tracing::warn!(%account_id, "card issuance failed: {error:#}");
-        }
-    });
-    tokio::time::timeout(ISSUANCE_TIMEOUT, issuance).await.ok();
+    let task_state = state.clone();
+    let task = async move { issue_requested_cards(&task_state, account_id).await };
+    spawn_and_wait(state, ISSUANCE_TIMEOUT, format!("card issuance for {account_id}"), task).await;
 }
 
 pub async fn sync_due_cards(state: &AppState) -> Result<usize> {

@@ -8,22 +8,19 @@ use crate::domain::fuel::order::CashbackStatus;
 use crate::domain::ledger::{Direction, TransactionStatus, TransactionType};
 use crate::error::Result;
 use crate::schemas::fuel::orders::FuelOrder;
+use crate::services::background::process_batch;
 use crate::services::ledger::{self, LockedAccount, NewTransaction};
 use crate::services::notifications::notify_driver;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
-/// Credits one batch. One failure does not stop the others.
+/// Credits one batch.
 pub async fn credit_due_cashback(state: &AppState) -> Result<usize> {
     let current_time = state.clock.now();
     let order_ids =
         db::fuel::cashback::list_due_order_ids(&mut *state.pool.acquire().await?, current_time)
             .await?;
-    let mut result = Ok(order_ids.len());
-    for order_id in order_ids {
-        result = credit_cashback(state, order_id).await.and(result);
-    }
-    result
+    process_batch(order_ids, |order_id| credit_cashback(state, order_id)).await
 }
 
 async fn credit_cashback(state: &AppState, order_id: Uuid) -> Result<()> {
@@ -44,7 +41,7 @@ async fn credit_cashback(state: &AppState, order_id: Uuid) -> Result<()> {
 }
 
 /// Cancels the order's cashback, and takes it back if it was credited. The caller has posted the
-/// refund, which is larger, and saves the order.
+/// refund, and saves the order.
 pub(super) async fn cancel_cashback(
     work: &mut UnitOfWork,
     account: &mut LockedAccount,
@@ -55,7 +52,7 @@ pub(super) async fn cancel_cashback(
             original_transaction_id: Some(credit_id),
             ..build_cashback_transaction(order, Direction::Out)
         };
-        // Forced, because the refund may have gone to repay a receivable.
+        // Forced, because a receivable or an adjustment may have left too little of the refund.
         ledger::post_forced_debit(work, account, debit).await?;
         db::transactions::update_status(work, credit_id, TransactionStatus::Reversed).await?;
     }

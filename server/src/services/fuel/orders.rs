@@ -17,6 +17,7 @@ use crate::error::{AppError, OrNotFound, Refusal, Result};
 use crate::events::EventKind;
 use crate::schemas::audit::AuditAction;
 use crate::schemas::fuel::orders::FuelOrder;
+use crate::services::background::process_batch;
 use crate::services::ledger::{self, LockedAccount};
 use crate::services::notifications::notify_driver;
 use crate::services::tickets::open_ticket;
@@ -116,17 +117,13 @@ pub async fn cancel_order(
     Ok(order)
 }
 
-/// Applies the deadlines of one batch of orders. One failure does not stop the others.
+/// Applies the deadlines of one batch of orders.
 pub async fn expire_fuel_orders(state: &AppState) -> Result<usize> {
     let current_time = state.clock.now();
     let order_ids =
         db::fuel::orders::list_overdue_order_ids(&mut *state.pool.acquire().await?, current_time)
             .await?;
-    let mut result = Ok(order_ids.len());
-    for order_id in order_ids {
-        result = commit_deadline(state, order_id).await.and(result);
-    }
-    result
+    process_batch(order_ids, |order_id| commit_deadline(state, order_id)).await
 }
 
 /// Applies the order's deadline, if it has passed, in a transaction of its own.

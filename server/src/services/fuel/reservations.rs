@@ -16,6 +16,7 @@ use crate::error::{OrNotFound, Result, require_valid_amount};
 use crate::schemas::fuel::reservations::{
     FuelReservation, FuelReservationRequest, FuelReservationWithCode,
 };
+use crate::services::background::process_batch;
 use crate::services::ledger::{self, LockedAccount};
 use crate::services::notifications::notify_driver;
 use crate::services::payments::idempotency::{IdempotentRequest, execute_idempotent_request};
@@ -99,18 +100,14 @@ pub async fn cancel_session_reservation(
     Ok(())
 }
 
-/// Expires one batch. One failure does not stop the others.
+/// Expires one batch.
 pub async fn expire_fuel_reservations(state: &AppState) -> Result<usize> {
     let mut connection = state.pool.acquire().await?;
     let account_ids =
         db::fuel::reservations::list_overdue_account_ids(&mut connection, state.clock.now())
             .await?;
     drop(connection);
-    let mut result = Ok(account_ids.len());
-    for account_id in account_ids {
-        result = commit_expiry(state, account_id).await.and(result);
-    }
-    result
+    process_batch(account_ids, |account_id| commit_expiry(state, account_id)).await
 }
 
 pub(super) async fn read_reservation(

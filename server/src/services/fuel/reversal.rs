@@ -8,6 +8,7 @@ use super::orders::{
 };
 use super::settlement::build_order_transaction;
 use crate::db;
+use crate::domain::cents::Cents;
 use crate::domain::fuel::order::{FuelOrderParty, FuelOrderStatus, STATION_REVERSAL_WINDOW};
 use crate::domain::ledger::{Direction, TransactionStatus, TransactionType};
 use crate::error::Result;
@@ -18,7 +19,8 @@ use crate::services::notifications::notify_driver;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
-/// Refunds a settled order and cancels its cashback. A station has 24 hours; staff have no limit.
+/// Refunds what the driver paid for a settled order, adjustments included, and cancels its
+/// cashback. A station has 24 hours; staff have no limit.
 pub async fn reverse_order(
     state: &AppState,
     caller: &OrderCaller,
@@ -44,14 +46,18 @@ pub async fn reverse_order(
             .into());
     }
 
+    let net_charge = db::fuel::orders::get_net_charge(&mut work, &order).await?;
+    if net_charge == Cents::ZERO {
+        return Err(INVALID_ORDER_STATUS
+            .with_detail("an adjustment has refunded the whole order")
+            .with_title("Este abastecimento já foi devolvido por um ajuste.")
+            .with_extension("orderStatus", order.status)
+            .into());
+    }
+
     let refund = NewTransaction {
         original_transaction_id: Some(debit.id),
-        ..build_order_transaction(
-            &order,
-            TransactionType::Refund,
-            Direction::In,
-            debit.amount_cents,
-        )
+        ..build_order_transaction(&order, TransactionType::Refund, Direction::In, net_charge)
     };
     let refund = ledger::post_transaction(&mut work, &mut account, refund).await?;
     db::transactions::update_status(&mut work, debit.id, TransactionStatus::Reversed).await?;

@@ -19,6 +19,7 @@ use crate::error::{OrNotFound, Result};
 use crate::gateway::payments::{PaymentInstruction, PaymentOrder, send_payment};
 use crate::schemas::tickets::{NewTicket, TicketKind};
 use crate::schemas::transaction::Transaction;
+use crate::services::background::spawn_and_wait;
 use crate::services::ledger::{self, LockedAccount, NewTransaction};
 use crate::services::tickets::open_ticket;
 use crate::services::unit_of_work::UnitOfWork;
@@ -45,16 +46,11 @@ pub async fn enqueue_payment(
     Ok(transaction)
 }
 
-/// Submits a committed payment, and waits up to `RESULT_TIMEOUT` for its result. The submission is
-/// a task of its own, because axum drops the handler when the phone disconnects.
+/// Submits a committed payment, and waits up to `RESULT_TIMEOUT` for its result.
 pub async fn submit_with_timeout(state: &AppState, transaction_id: Uuid) {
-    let state = state.clone();
-    let submission = tokio::spawn(async move {
-        if let Err(error) = submit_payment(&state, transaction_id).await {
-            tracing::error!(%transaction_id, "payment submission failed: {error:#}");
-        }
-    });
-    tokio::time::timeout(RESULT_TIMEOUT, submission).await.ok();
+    let task_state = state.clone();
+    let task = async move { submit_payment(&task_state, transaction_id).await };
+    spawn_and_wait(state, RESULT_TIMEOUT, format!("submission of {transaction_id}"), task).await;
 }
 
 /// Does nothing unless `transaction_id` is waiting in the outbox.

@@ -3,14 +3,17 @@
 use uuid::Uuid;
 
 use crate::db;
+use crate::domain::formats::text::clean_single_line;
 use crate::domain::ledger::{TransactionStatus, TransactionType};
 use crate::error::{OrNotFound, Result};
 use crate::schemas::notifications::{NewNotification, NotificationCategory, NotificationSubject};
 use crate::schemas::payments::{PaymentResult, PaymentStatus};
+use crate::schemas::tickets::{NewTicket, TicketKind};
 use crate::schemas::transaction::Transaction;
 use crate::services::bills::payments::apply_bill_result;
 use crate::services::ledger;
 use crate::services::notifications::notify_driver;
+use crate::services::tickets::open_ticket;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
@@ -22,12 +25,13 @@ pub async fn apply_payment_result(
     transaction_id: Uuid,
     result: PaymentResult,
 ) -> Result<()> {
+    // PostgreSQL refuses U+0000, so a reason that has it would keep the payment pending for ever.
+    let reason = clean_single_line(&result.reason.unwrap_or_default());
     let rejection_reason = match result.status {
         PaymentStatus::Pending => return Ok(()),
         PaymentStatus::Completed => None,
-        PaymentStatus::Rejected => {
-            Some(result.reason.as_deref().unwrap_or(DEFAULT_REJECTION_REASON))
-        }
+        PaymentStatus::Rejected if reason.is_empty() => Some(DEFAULT_REJECTION_REASON),
+        PaymentStatus::Rejected => Some(reason.as_str()),
     };
     let mut work = UnitOfWork::begin(state).await?;
     let payment = db::outgoing_payments::find_payment(&mut work, transaction_id)
@@ -35,7 +39,7 @@ pub async fn apply_payment_result(
         .or_not_found("payment")?;
     let mut account = ledger::lock_account(&mut work, payment.account_id).await?;
     if !db::outgoing_payments::finish_payment(&mut work, transaction_id, rejection_reason).await? {
-        return Ok(());
+        return report_conflict(work, transaction_id, rejection_reason.is_some()).await;
     }
 
     if rejection_reason.is_some() {
@@ -51,6 +55,33 @@ pub async fn apply_payment_result(
     if payment.instruction["kind"] == "bill" {
         apply_bill_result(&mut work, &account, transaction_id, rejection_reason).await?;
     }
+    Ok(work.commit().await?)
+}
+
+/// Opens a ticket if a later result contradicts the stored one. The ledger then differs from the
+/// partner's by the payment's amount, and only a person can find out which result is true.
+async fn report_conflict(
+    mut work: UnitOfWork,
+    transaction_id: Uuid,
+    is_rejected: bool,
+) -> Result<()> {
+    let payment = db::outgoing_payments::find_payment(&mut work, transaction_id)
+        .await?
+        .or_not_found("payment")?;
+    let conflict = match (payment.rejection_reason.is_some(), is_rejected) {
+        (true, false) => "recusou e depois confirmou. O valor já voltou para o motorista",
+        (false, true) => "confirmou e depois recusou. O valor não voltou para o motorista",
+        _ => return Ok(()),
+    };
+    let amount = payment.amount_cents.format_brl();
+    let ticket = NewTicket {
+        kind: TicketKind::ConflictingPaymentResult,
+        account_id: payment.account_id,
+        transaction_id: Some(transaction_id),
+        fuel_order_id: None,
+        description: format!("Pagamento de {amount} que o parceiro {conflict}."),
+    };
+    open_ticket(&mut work, ticket).await?;
     Ok(work.commit().await?)
 }
 

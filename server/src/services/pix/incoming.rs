@@ -76,11 +76,13 @@ pub async fn receive_refund(state: &AppState, refund: IncomingPixRefund) -> Resu
     Ok(first_decision.unwrap_or(decision))
 }
 
-/// Returns the sent PIX with `end_to_end_id`, unless it failed. A refund can arrive before the
-/// result of its PIX, and proves that the PIX completed.
+/// Returns the PIX to another bank with `end_to_end_id`, unless it failed. A refund can arrive
+/// before the result of its PIX, and counts as a report that the PIX completed.
 async fn complete_original(state: &AppState, end_to_end_id: &str) -> Result<Option<Transaction>> {
     let mut original = find_original(state, end_to_end_id).await?;
-    if let Some(Transaction { id, status: TransactionStatus::Pending, .. }) = original {
+    if let Some(Transaction { id, status, .. }) = original
+        && status != TransactionStatus::Completed
+    {
         let result = PaymentResult { status: PaymentStatus::Completed, reason: None };
         apply_payment_result(state, id, result).await?;
         original = find_original(state, end_to_end_id).await?;
@@ -89,7 +91,8 @@ async fn complete_original(state: &AppState, end_to_end_id: &str) -> Result<Opti
 }
 
 async fn find_original(state: &AppState, end_to_end_id: &str) -> Result<Option<Transaction>> {
-    Ok(db::pix::refunds::find_sent_pix(&mut *state.pool.acquire().await?, end_to_end_id).await?)
+    Ok(db::pix::refunds::find_pix_to_other_bank(&mut *state.pool.acquire().await?, end_to_end_id)
+        .await?)
 }
 
 /// Stores a refusal, or returns the decision that the id already has.

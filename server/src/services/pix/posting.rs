@@ -3,7 +3,7 @@
 use crate::domain::cents::Cents;
 use crate::domain::formats::text::clean_single_line;
 use crate::domain::ledger::{Direction, SystemAccount, TransactionType};
-use crate::error::{Problem, Result};
+use crate::error::{AppError, Problem, Refusal, Result, is_constraint_violation};
 use crate::schemas::notifications::{NewNotification, NotificationCategory, NotificationSubject};
 use crate::schemas::transaction::{Counterparty, Transaction};
 use crate::services::ledger::{self, LockedAccount, NewTransaction};
@@ -11,6 +11,7 @@ use crate::services::notifications::notify_driver;
 use crate::services::unit_of_work::UnitOfWork;
 
 const MAX_MESSAGE_LENGTH: usize = 140;
+const ID_IN_USE: Refusal = Refusal::new(409, "end_to_end_id_in_use", "Este Pix já foi recebido.");
 
 /// The fields that both sides of a transfer or a refund record.
 pub(super) struct PixDetails {
@@ -62,7 +63,14 @@ pub(super) async fn post_credit(
     account: &mut LockedAccount,
     credit: NewTransaction,
 ) -> Result<()> {
-    let credit = ledger::post_transaction(work, account, credit).await?;
+    let credit = match ledger::post_transaction(work, account, credit).await {
+        Err(AppError::Database(error))
+            if is_constraint_violation(&error, "transactions_by_end_to_end_id") =>
+        {
+            return Err(ID_IN_USE.with_detail("another credit has this endToEndId").into());
+        }
+        result => result?,
+    };
     let (amount, name) = (credit.amount_cents.format_brl(), credit.counterparty.name);
     let (title, body) = match credit.transaction_type {
         TransactionType::Refund => ("Pix devolvido", format!("{name} devolveu {amount}.")),

@@ -80,3 +80,20 @@ async fn capture_after_expiry_debits(pool: PgPool) {
 
     assert_eq!(driver.get_balance_and_held().await, (4_000, 0));
 }
+
+#[sqlx::test]
+async fn failed_expiry_does_not_block_later_holds(pool: PgPool) {
+    let app = TestApp::with_card_gateway(pool).await;
+    let (_, first_card_id) = app.create_cardholder(10_000).await;
+    app.build_purchase(first_card_id).send_authorisation(1_000).await;
+    // The expiry of an authorisation whose hold has already ended fails on every run.
+    sqlx::query("UPDATE holds SET status = 'released'").execute(&app.state.pool).await.unwrap();
+    app.advance_clock(ONE_SECOND);
+    let (driver, card_id) = app.create_cardholder(10_000).await;
+    app.build_purchase(card_id).send_authorisation(6_000).await;
+    app.advance_clock(SEVEN_DAYS);
+
+    run_due_jobs(&app.state).await.unwrap_err();
+
+    assert_eq!(driver.get_balance_and_held().await, (10_000, 0));
+}

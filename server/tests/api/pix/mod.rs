@@ -2,6 +2,7 @@ mod bank_accounts;
 mod codes;
 mod incoming;
 mod incoming_refunds;
+mod inconsistent_gateway;
 mod internal_transfers;
 mod key_registration;
 mod key_removal;

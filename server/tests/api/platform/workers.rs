@@ -9,9 +9,12 @@ use trecho_server::jobs::workers::run_workers;
 use crate::support::app::TestApp;
 use crate::support::client::TEST_TIMEOUT;
 
+const SETTINGS: [(&str, &str); 2] =
+    [("JOB_INTERVAL_SECONDS", "1"), ("BACKGROUND_TIMEOUT_SECONDS", "3")];
+
 /// Each run of the job under test adds one permit to `run_counter`.
 async fn assert_three_runs(pool: PgPool, jobs: Vec<Job>, run_counter: &Semaphore) {
-    let app = TestApp::with_settings(pool, &[("JOB_INTERVAL_SECONDS", "1")]).await;
+    let app = TestApp::with_settings(pool, &SETTINGS).await;
     tokio::spawn(run_workers(app.state.clone(), jobs));
 
     let result = tokio::time::timeout(TEST_TIMEOUT, run_counter.acquire_many(3)).await;
@@ -64,4 +67,18 @@ async fn blocked_job_does_not_delay_another(pool: PgPool) {
     };
 
     assert_three_runs(pool, vec![blocked_job, counted_job], &RUN_COUNTER).await;
+}
+
+#[sqlx::test]
+async fn worker_keeps_running_after_batch_that_never_returns(pool: PgPool) {
+    static RUN_COUNTER: Semaphore = Semaphore::const_new(0);
+    let blocked_job = Job {
+        name: "blocked_job",
+        run_batch: |_| {
+            RUN_COUNTER.add_permits(1);
+            Box::pin(std::future::pending())
+        },
+    };
+
+    assert_three_runs(pool, vec![blocked_job], &RUN_COUNTER).await;
 }

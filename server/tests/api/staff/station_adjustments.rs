@@ -5,7 +5,7 @@ use trecho_server::schemas::fuel::orders::FuelOrder;
 
 use crate::support::app::TestApp;
 use crate::support::driver::TestDriver;
-use crate::support::fuel::{Settlement, TestStation};
+use crate::support::fuel::{ANY_SETTLEMENT, Settlement, TestStation};
 
 fn build_request(order: &FuelOrder, direction: &str, amount_cents: i64) -> Value {
     json!({
@@ -110,4 +110,46 @@ async fn order_of_another_account_is_not_found(pool: PgPool) {
     request["accountId"] = json!(app.create_driver().await.account_id);
 
     admin.post("/staff/adjustments", request).await.assert_problem(404, "not_found");
+}
+
+#[sqlx::test]
+async fn reversal_after_credit_refunds_only_the_remainder(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (driver, station) =
+        (app.create_driver_with_balance(61_900).await, app.create_station().await);
+    let order = driver.buy_diesel(&station, ANY_SETTLEMENT).await;
+    post_adjustment(&app, build_request(&order, "in", 8_100)).await;
+
+    station.reverse_order(&order).await.assert_success();
+
+    assert_eq!(driver.get_balances().await.balance_cents, 61_900);
+    assert_eq!(get_owed_cents(&app, &station).await, 0);
+}
+
+#[sqlx::test]
+async fn reversal_after_credit_of_whole_total_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (driver, station) =
+        (app.create_driver_with_balance(61_900).await, app.create_station().await);
+    let order = driver.buy_diesel(&station, ANY_SETTLEMENT).await;
+    post_adjustment(&app, build_request(&order, "in", 61_900)).await;
+
+    station.reverse_order(&order).await.assert_problem(409, "invalid_order_status");
+}
+
+#[sqlx::test]
+async fn credit_requested_before_reversal_cannot_be_approved(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (driver, station) =
+        (app.create_driver_with_balance(61_900).await, app.create_station().await);
+    let order = driver.buy_diesel(&station, ANY_SETTLEMENT).await;
+    let (requester, approver) = (app.create_admin().await, app.create_admin().await);
+    let adjustment: Adjustment =
+        requester.post("/staff/adjustments", build_request(&order, "in", 8_100)).await.parse_body();
+    station.reverse_order(&order).await.assert_success();
+
+    let response =
+        approver.post(&format!("/staff/adjustments/{}/approve", adjustment.id), json!({})).await;
+
+    response.assert_problem(422, "amount_exceeds_charge");
 }
