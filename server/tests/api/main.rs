@@ -5,6 +5,7 @@ mod bills;
 mod cards;
 mod fuel;
 mod imports;
+mod model;
 mod pix;
 mod platform;
 mod staff;
