@@ -5,6 +5,7 @@ import pWaitFor from 'p-wait-for';
 
 import { SetupError } from './SetupError.js';
 
+const STDERR_DESCRIPTOR = 2;
 const STARTUP_TIMEOUT_MS = 60_000;
 
 export async function isResponding(url) {
@@ -15,8 +16,11 @@ export async function isResponding(url) {
   }
 }
 
-/** Returns a handle on one `serve` process, which can be started again after it stops. */
-export function createServerProcess(binaryPath, environment) {
+/**
+ * Returns a handle on one `serve` process, which can be started again after it stops. Its log goes
+ * to stderr by default, which leaves stdout to the calling script.
+ */
+export function createServerProcess(binaryPath, environment, logDescriptor = STDERR_DESCRIPTOR) {
   const url = `http://${environment.API_HOST}:${environment.API_PORT}`;
   let child;
 
@@ -34,8 +38,10 @@ export function createServerProcess(binaryPath, environment) {
     waitForExit: () => once(child, 'exit'),
 
     async start() {
-      // Logs go to stderr, which leaves stdout to the calling script.
-      child = spawn(binaryPath, ['serve'], { env: environment, stdio: ['ignore', 2, 2] });
+      child = spawn(binaryPath, ['serve'], {
+        env: environment,
+        stdio: ['ignore', logDescriptor, logDescriptor],
+      });
       process.once('exit', killChild);
       child.once('exit', () => process.off('exit', killChild));
       await pWaitFor(isHealthy, { timeout: STARTUP_TIMEOUT_MS });

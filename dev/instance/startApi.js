@@ -21,12 +21,16 @@ const ISOLATED_SETTINGS = {
  * @param {Record<string, string>} [options.settings] Overrides of `dev.env`.
  * @param {string} [options.binaryPath] Defaults to a debug build of the dev entry point.
  * @param {number} [options.databaseProxyPort] Loopback port through which the servers reach PostgreSQL.
+ * @param {Record<string, string>[]} [options.replicaSettings] Overrides for each server process.
+ * @param {number} [options.logDescriptor] File descriptor of the servers' log. Defaults to stderr.
  */
 export async function startApi({
   replicaCount = 1,
   settings: overrides,
   binaryPath,
   databaseProxyPort,
+  replicaSettings,
+  logDescriptor,
 } = {}) {
   const settings = { ...loadSettings(), ...ISOLATED_SETTINGS, ...overrides };
   settings.DATABASE_URL = generateTestDatabaseUrl(settings.DATABASE_URL);
@@ -43,6 +47,8 @@ export async function startApi({
         getPort({ host: settings.DEV_HOST }),
       ),
       serverSettings: { DATABASE_URL: serverDatabaseUrl.href },
+      replicaSettings,
+      logDescriptor,
     });
     return { ...instance, stop: () => instance.stop().finally(dropOwnDatabase) };
   } catch (error) {

@@ -14,9 +14,17 @@ const MAX_COMMAND_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 /**
  * Migrates the existing database of `settings`, then starts the sandbox in this process and one
- * server process for each of `apiPorts`. `serverSettings` reach the `serve` processes alone.
+ * server process for each of `apiPorts`. `serverSettings` reach the `serve` processes alone, and
+ * each of `replicaSettings` the process with its index.
  */
-export async function startInstance({ binaryPath, settings, apiPorts, serverSettings }) {
+export async function startInstance({
+  binaryPath,
+  settings,
+  apiPorts,
+  serverSettings,
+  replicaSettings = [],
+  logDescriptor,
+}) {
   const apiUrls = apiPorts.map((port) => `http://${settings.DEV_HOST}:${port}`);
   const environment = {
     API_HOST: settings.DEV_HOST,
@@ -39,9 +47,10 @@ export async function startInstance({ binaryPath, settings, apiPorts, serverSett
   const sandbox = await startSandbox({ settings, apiUrls, runServerCommand });
   environment.GATEWAY_URL = sandbox.gatewayUrl;
   environment.SMTP_URL = sandbox.smtpUrl;
-  const servers = apiPorts.map((port) =>
-    createServerProcess(binaryPath, { ...environment, ...serverSettings, API_PORT: port }),
-  );
+  const servers = apiPorts.map((port, index) => {
+    const overrides = { ...serverSettings, ...replicaSettings[index], API_PORT: port };
+    return createServerProcess(binaryPath, { ...environment, ...overrides }, logDescriptor);
+  });
 
   async function stop() {
     await Promise.all(servers.map((server) => server.stop()));

@@ -60,8 +60,9 @@ export default function registerPayments(sandbox) {
     else response.json(getPaymentResult(payment));
   });
 
-  control.get('/payments', (_request, response) => {
-    response.json({ items: payments.list().reverse() });
+  control.get('/payments', ({ query }, response) => {
+    const isSelected = ({ paymentId }) => !query.paymentId || paymentId === query.paymentId;
+    response.json({ items: payments.list().filter(isSelected).reverse() });
   });
 
   control.post('/payments/resolve', async (_request, response) => {
