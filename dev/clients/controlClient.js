@@ -19,6 +19,14 @@ export function createControlClient(sandboxUrl) {
     redeemFuelCode: (redemption) => post('/fuel-codes/redeem', redemption),
     getLocationSnapshot: () => get('/location-snapshot'),
     advanceClock: (advanceSeconds) => post('/clock', { advanceSeconds }),
+
+    /** Moves the clock, in either direction, to `time` or under a second after it. */
+    async setClock(time) {
+      const { currentTime } = await get('/clock');
+      const advanceSeconds = Math.ceil((new Date(time) - new Date(currentTime)) / 1000);
+      return post('/clock', { advanceSeconds });
+    },
+
     setSwitches: (values) => post('/switches', values),
 
     /** Waits for a code sent to `contact` that no earlier call has returned. */

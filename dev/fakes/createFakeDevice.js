@@ -132,7 +132,8 @@ export function createFakeDevice({ apiUrl, photoFiles, preset = {} }) {
         return { platform: 'android', token: 'fake-device-push-token' };
       },
       async unregister() {
-        state.isPushRegistered = false;
+        if (state.isConnected) state.isPushRegistered = false;
+        return state.isConnected;
       },
       subscribeToTaps: notificationTaps.subscribe,
     },

@@ -1,3 +1,5 @@
+import { verifyContact } from '../clients/verifyContact.js';
+
 const toBearerHeader = (token) => `Authorization: Bearer ${token}`;
 
 // These calls replace or end the caller's token, so they have sessions of their own.
@@ -5,13 +7,6 @@ const isSignInOperation = ({ path }) => path.startsWith('/auth/');
 const isOnboardingOperation = ({ path }) => path.startsWith('/onboarding');
 
 const isEndlessStream = ({ path }) => path === '/events';
-
-/** Requests and enters the code for `contact`. `basePath` is `/auth` or `/contacts`. */
-async function verifyContact({ control }, client, basePath, contact) {
-  await client.post(`${basePath}/code`, { contact });
-  const verificationCode = await control.readVerificationCode(contact);
-  return client.post(`${basePath}/verify`, { contact, verificationCode });
-}
 
 /** For each kind of caller, the operations that it tests and its authentication header. */
 export const CALLERS = {
@@ -22,8 +17,18 @@ export const CALLERS = {
     includesOperation: isOnboardingOperation,
     async createHeader(api, { fieldValues }) {
       const [phone, email] = fieldValues.contact;
-      const { token } = await verifyContact(api, api.createClient(), '/auth', phone);
-      await verifyContact(api, api.createClient(token), '/contacts', email);
+      const { token } = await verifyContact(
+        api.createClient(),
+        '/auth',
+        phone,
+        api.control.readVerificationCode,
+      );
+      await verifyContact(
+        api.createClient(token),
+        '/contacts',
+        email,
+        api.control.readVerificationCode,
+      );
       return toBearerHeader(token);
     },
   },
@@ -38,7 +43,12 @@ export const CALLERS = {
     async createHeader(api, { driver }) {
       // A contact gets at most one code in 30 seconds.
       await api.control.advanceClock(30);
-      const { token } = await verifyContact(api, api.createClient(), '/auth', driver.phone);
+      const { token } = await verifyContact(
+        api.createClient(),
+        '/auth',
+        driver.phone,
+        api.control.readVerificationCode,
+      );
       return toBearerHeader(token);
     },
   },

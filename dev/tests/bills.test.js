@@ -9,9 +9,7 @@ after(api.stop);
 
 /** Sets the clock to 10:00 in Brasília on `date`, and returns a driver with R$ 2.000,00. */
 async function createDriverOn(date) {
-  const { currentTime } = await control.get('/clock');
-  const offsetMs = new Date(`${date}T10:00-03:00`) - new Date(currentTime);
-  await control.advanceClock(Math.round(offsetMs / 1000));
+  await control.setClock(`${date}T10:00-03:00`);
   const { token, pin } = await control.createDriver({ balanceCents: 200_000 });
   const client = api.createClient(token);
   return { client, pin, lookUpBill: (boletoCode) => client.get('/bills/lookup', { boletoCode }) };

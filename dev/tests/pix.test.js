@@ -92,20 +92,28 @@ test('a transfer sent during an outage completes after it', async () => {
   assert.deepEqual(result, { status: 'completed', balanceCents: 7000, paymentCount: 1 });
 });
 
-test('the failure keys fail at the lookup', async () => {
-  await assert.rejects(prepareTransfer('not_found@pix.example'), /pix_key_not_found/);
-  await assert.rejects(prepareTransfer('gateway_down@pix.example'), /gateway_unavailable/);
-});
+for (const [key, code] of [
+  ['not_found@pix.example', 'pix_key_not_found'],
+  ['gateway_down@pix.example', 'gateway_unavailable'],
+]) {
+  test(`the lookup of ${key} fails with ${code}`, async () => {
+    await assert.rejects(prepareTransfer(key), new RegExp(code));
+  });
+}
 
-test('each unpayable sample code gives its own cause', async () => {
-  const { client } = await createDriver();
+for (const [label, code] of [
+  ['Expired', 'charge_expired'],
+  ['Already paid', 'charge_already_paid'],
+  ['Cancelled', 'charge_unavailable'],
+  ['Recurrence only', 'recurrence_only_code'],
+  ['Withdrawal', 'withdrawal_code'],
+]) {
+  test(`the sample code "${label}" is refused with ${code}`, async () => {
+    const { client } = await createDriver();
 
-  await assert.rejects(lookUpSampleCode(client, 'Expired'), /charge_expired/);
-  await assert.rejects(lookUpSampleCode(client, 'Already paid'), /charge_already_paid/);
-  await assert.rejects(lookUpSampleCode(client, 'Cancelled'), /charge_unavailable/);
-  await assert.rejects(lookUpSampleCode(client, 'Recurrence only'), /recurrence_only_code/);
-  await assert.rejects(lookUpSampleCode(client, 'Withdrawal'), /withdrawal_code/);
-});
+    await assert.rejects(lookUpSampleCode(client, label), new RegExp(code));
+  });
+}
 
 test('the second payment of a charge is rejected', async () => {
   const { client, pin } = await createDriver();

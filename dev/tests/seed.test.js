@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { verifyContact } from '../clients/verifyContact.js';
 import { createHttpClient, startApi } from '../index.js';
 import { DEMO_DRIVER } from '../seed/data/logins.js';
 import { runSeed } from '../seed/runner/runSeed.js';
@@ -12,9 +13,7 @@ after(api.stop);
 async function signInDemoDriver() {
   const { phone: contact, pin } = DEMO_DRIVER;
   const server = createHttpClient(api.apiUrl);
-  await server.post('/auth/code', { contact });
-  const verificationCode = await api.control.readVerificationCode(contact);
-  const verified = await server.post('/auth/verify', { contact, verificationCode });
+  const verified = await verifyContact(server, '/auth', contact, api.control.readVerificationCode);
   const { token } = await api.createClient(verified.token).post('/auth/pin', { pin });
   return api.createClient(token);
 }

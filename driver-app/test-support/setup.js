@@ -1,5 +1,6 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Dimensions, Platform } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,6 +10,10 @@ jest.mock(
 Object.assign(globalThis, globalThis.nodeGlobals);
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Every test runs under both presets, so it covers the regular and the large-text layout.
+const fontScale = Platform.select({ android: 1, ios: 2 });
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
 
 // A pending timer of the query cache keeps Jest from exiting, and its test file in memory.
 const queryTimers = [];

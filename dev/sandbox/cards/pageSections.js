@@ -1,4 +1,5 @@
 import {
+  AMOUNT_FIELD,
   renderButton,
   renderCode,
   renderForm,
@@ -12,7 +13,6 @@ import { DEFAULT_MERCHANT_NAMES, getOperations } from './operations.js';
 
 const MAX_RENDERED_ROWS = 6;
 const MAX_OPTION_COUNT = 20;
-const AMOUNT_FIELD = { name: 'amountCents', label: 'Amount (R$)', type: 'cents' };
 const STATUS_TONES = { authorised: 'warning', captured: 'success', declined: 'danger' };
 const NEXT_SHIPMENT_STEPS = {
   preparing: [{ label: 'Ship', status: 'shipped' }],

@@ -1,17 +1,11 @@
 import { openAsBlob } from 'node:fs';
 
 import { createBearerClient } from '../../clients/httpClient.js';
+import { verifyContact } from '../../clients/verifyContact.js';
 import { readVerificationCode } from '../messages/inbox.js';
 
 const PHOTO_DIRECTORY = new URL('../../fakes/photos/', import.meta.url);
 const THUMBNAIL_DIRECTORY = new URL('thumbnails/', import.meta.url);
-
-/** Requests and enters the code for `contact`. `basePath` is `/auth` or `/contacts`. */
-async function verifyContact(sandbox, client, basePath, contact) {
-  await client.post(`${basePath}/code`, { contact });
-  const verificationCode = await readVerificationCode(sandbox, contact);
-  return client.post(`${basePath}/verify`, { contact, verificationCode });
-}
 
 async function buildApplicationForm(driver, termsVersion) {
   const { name, cpf, birthDate, email, pin, address, kycStatus } = driver;
@@ -32,9 +26,10 @@ async function buildApplicationForm(driver, termsVersion) {
 /** Opens an account for `driver` as the app does, and returns its session token. */
 export async function submitApplication(sandbox, driver) {
   const { apiUrl, server } = sandbox;
-  const signIn = await verifyContact(sandbox, server, '/auth', driver.phone);
+  const readCode = (contact) => readVerificationCode(sandbox, contact);
+  const signIn = await verifyContact(server, '/auth', driver.phone, readCode);
   const client = createBearerClient(apiUrl, signIn.token);
-  await verifyContact(sandbox, client, '/contacts', driver.email);
+  await verifyContact(client, '/contacts', driver.email, readCode);
   const terms = await server.get('/terms');
   const form = await buildApplicationForm(driver, terms.version);
   const { token } = await client.post('/onboarding', form);

@@ -3,6 +3,8 @@ import { html } from './html.js';
 // The page multiplies a typed number by `scale`, so the control API receives integers.
 const NUMBER_SCALES = { integer: 1, cents: 100, millilitres: 1000 };
 
+export const AMOUNT_FIELD = { name: 'amountCents', label: 'Amount (R$)', type: 'cents' };
+
 function renderOption(option, selectedValue) {
   const selected = option.value === selectedValue && 'selected';
   return html`<option value="${JSON.stringify(option.value)}" ${selected}>${option.label}</option>`;

@@ -9,6 +9,9 @@ function renderValue(value) {
 }
 
 /** Template tag that escapes every value except the result of another `html` template. */
-export function html(strings, ...values) {
+function buildMarkup(strings, ...values) {
   return new Markup(String.raw({ raw: strings }, ...values.map(renderValue)));
 }
+
+// Prettier and editors treat a template as HTML only when its tag is named `html`.
+export { buildMarkup as html };

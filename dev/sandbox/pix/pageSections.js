@@ -1,4 +1,10 @@
-import { renderBarcode, renderCode, renderForm, renderTable } from '../page/components.js';
+import {
+  AMOUNT_FIELD,
+  renderBarcode,
+  renderCode,
+  renderForm,
+  renderTable,
+} from '../page/components.js';
 import { formatCents } from '../page/format.js';
 import { html } from '../page/html.js';
 import { getPayments, PAYMENT_OUTCOMES } from '../payments/payments.js';
@@ -6,7 +12,6 @@ import { GATEWAY_DOWN_KEY, NOT_FOUND_KEY, OUTCOMES_BY_KEY } from './directory.js
 import { listCodes } from './sampleCodes.js';
 
 const MAX_OPTION_COUNT = 20;
-const AMOUNT_FIELD = { name: 'amountCents', label: 'Amount (R$)', type: 'cents' };
 
 function renderTransferForm({ store }) {
   const [firstDriver] = store.getCollection('drivers').list();

@@ -1,14 +1,9 @@
 import { loadTimeline } from './timeline.js';
 
-async function getSecondsUntil(control, time) {
-  const { currentTime } = await control.get('/clock');
-  return Math.ceil((time - new Date(currentTime)) / 1000);
-}
-
 /** Moves the clock to `time` unless it is already past it, so that history stays in order. */
 async function advanceClockTo(control, time) {
-  const seconds = await getSecondsUntil(control, time);
-  if (seconds > 0) await control.advanceClock(seconds);
+  const { currentTime } = await control.get('/clock');
+  if (time > new Date(currentTime)) await control.setClock(time);
 }
 
 /**
@@ -21,7 +16,7 @@ export async function runSeed(instance) {
   const context = { ...instance };
   const timeline = await loadTimeline(new Date());
 
-  await control.advanceClock(await getSecondsUntil(control, timeline[0].eventTime));
+  await control.setClock(timeline[0].eventTime);
   for (const { run, eventTime, fileName, daysAgo } of timeline) {
     await advanceClockTo(control, eventTime);
     context.currentTime = eventTime;

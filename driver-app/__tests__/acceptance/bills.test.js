@@ -21,14 +21,13 @@ async function openReview() {
 
 async function advanceClockToFirstAttempt(client) {
   const [{ nextAttemptAt }] = (await client.get('/bills/scheduled')).items;
-  const { currentTime } = await api.control.get('/clock');
-  const delayMs = Date.parse(nextAttemptAt) - Date.parse(currentTime);
-  await api.control.advanceClock(Math.ceil(delayMs / 1000));
+  await api.control.setClock(nextAttemptAt);
 }
 
 test('acceptance check 5: a boleto shows its payee and amount, and is paid', async () => {
   const { user, pin, client } = await openReview();
   expect(await screen.findByText('Oficina do Trevo')).toBeOnTheScreen();
+  expect(screen.getByText('R$ 489,90')).toBeOnTheScreen();
 
   await pressButton(user, 'Pagar R$ 489,90');
   await enterPin(user, pin);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterAmount } from '../../test-support/enterAmount';
 import { enterPin } from '../../test-support/enterPin';
 import { fillField } from '../../test-support/fillField';
 import { pressButton } from '../../test-support/pressButton';
@@ -18,18 +19,14 @@ async function releasePump({ cashbackCentsPerLitre, balanceCents, maxCents }) {
   await pressButton(user, 'Digitar o código');
   await fillField(user, 'Código da bomba', station.pumpCodes[0]);
   await pressButton(user, 'Continuar');
-  for (const digit of String(maxCents)) await pressButton(user, digit);
+  await enterAmount(user, maxCents);
   await pressButton(user, 'Liberar bomba');
   await enterPin(user, driver.pin);
   await screen.findByRole('heading', { name: 'Bomba liberada' });
 
-  const { openFuelOrders } = await api.createClient(driver.token).get('/account');
-  return { user, orderId: openFuelOrders[0].id };
-}
-
-async function closeReceipt(user) {
-  await screen.findByRole('heading', { name: 'Comprovante' });
-  await pressButton(user, 'Fechar');
+  const client = api.createClient(driver.token);
+  const { openFuelOrders } = await client.get('/account');
+  return { user, client, orderId: openFuelOrders[0].id };
 }
 
 test('acceptance check 6: a fill-up debits its final value and leaves its cashback pending', async () => {
@@ -41,7 +38,8 @@ test('acceptance check 6: a fill-up debits its final value and leaves its cashba
 
   await api.control.settleFuelOrder(orderId, { litresMilli: 120_500, finalCents: 75_000 });
 
-  await closeReceipt(user);
+  expect((await screen.findByText('Combustível')).parent).toHaveTextContent(/Diesel S10/);
+  await pressButton(user, 'Fechar');
   expect(await screen.findByText('R$ 250,00')).toBeOnTheScreen();
   await user.press(screen.getByRole('tab', { name: 'Cashback' }));
   expect(await screen.findByLabelText('Pendente: R$ 12,05')).toBeOnTheScreen();
@@ -60,11 +58,13 @@ test('acceptance check 7: 100 L at a rate of 6 earns R$ 6,00', async () => {
 });
 
 test('acceptance check 8: an unused hold expires after 30 minutes and is available again', async () => {
-  const { user } = await releasePump({ balanceCents: 100_000, maxCents: 80_000 });
+  const { user, client, orderId } = await releasePump({ balanceCents: 100_000, maxCents: 80_000 });
+  expect(await client.get('/account')).toMatchObject({ availableCents: 20_000 });
 
   await api.control.advanceClock(30 * 60);
 
   expect(await screen.findByRole('heading', { name: 'O tempo acabou' })).toBeOnTheScreen();
+  expect(await client.get(`/fuel/${orderId}`)).toMatchObject({ status: 'expired' });
   await pressButton(user, 'Voltar ao início');
   expect(await screen.findByText('R$ 1.000,00')).toBeOnTheScreen();
 });

@@ -18,15 +18,29 @@ const api = setUpApi();
 
 const readCode = (contact) => api.control.readVerificationCode(contact);
 
-async function startOnboarding(phone) {
-  const app = await renderApp({ apiUrl: api.apiUrl });
-  await pressButton(app.user, 'Abrir conta');
-  await verifyContact(app.user, { label: 'Celular com DDD', contact: phone, readCode });
-  return app;
+function expectNoMentionOfCredit() {
+  expect(
+    screen.queryAllByText(/crédito|score|Serasa|SPC/i, { includeHiddenElements: true }),
+  ).toEqual([]);
 }
 
-async function fillApplication({ phone, email, cpf }) {
-  const app = await startOnboarding(phone);
+/** `checkScreen` runs before every press, and so on every screen of the flow. */
+async function startOnboarding(phone, checkScreen) {
+  const app = await renderApp({ apiUrl: api.apiUrl });
+  const user = {
+    ...app.user,
+    press(element) {
+      checkScreen?.();
+      return app.user.press(element);
+    },
+  };
+  await pressButton(user, 'Abrir conta');
+  await verifyContact(user, { label: 'Celular com DDD', contact: phone, readCode });
+  return { ...app, user };
+}
+
+async function fillApplication({ phone, email, cpf, checkScreen }) {
+  const app = await startOnboarding(phone, checkScreen);
   const { user } = app;
   await fillPersonalData(user, { name: "Joana D'Ávila Sá-Leitão", cpf });
   await pressButton(user, 'Continuar');
@@ -49,12 +63,13 @@ test('acceptance check 1: a new account is pending review, with Home disabled', 
     phone: '66990000141',
     email: 'joana@example.com',
     cpf: '020.596.505-93',
+    checkScreen: expectNoMentionOfCredit,
   });
 
   await acceptTermsAndSubmit(user);
 
   expect(await screen.findByRole('heading', { name: 'Conta em análise' })).toBeOnTheScreen();
-  expect(screen.queryByText(/crédito|score|Serasa|SPC/i)).not.toBeOnTheScreen();
+  expectNoMentionOfCredit();
   await pressButton(user, 'Ir para o início');
   await screen.findByText('Saldo disponível');
   expect(getEnabledHomeActions()).toEqual([]);
@@ -64,9 +79,11 @@ test('acceptance check 2: a CPF with wrong check digits stops the form', async (
   const { user } = await startOnboarding('66990000142');
 
   await fillPersonalData(user, { cpf: '123.456.789-00' });
+  await user.press(screen.getByRole('button', { name: 'Continuar' }));
 
   expect(await screen.findByText('CPF inválido. Confira os números.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continuar' })).toBeDisabled();
+  expect(screen.getByRole('heading', { name: 'Seus dados' })).toBeOnTheScreen();
 });
 
 test('an application whose response was lost opens its account at the next launch', async () => {

@@ -28,7 +28,7 @@ test('acceptance check 3: a PIX of R$ 30,00 is free and leaves R$ 70,00', async 
   await screen.findByText('Comprovante');
   const feeRow = (await screen.findByText('Tarifa')).parent;
   expect(within(feeRow).getByText('R$ 0,00')).toBeOnTheScreen();
-  await pressButton(user, /Fechar|Voltar/);
+  await pressButton(user, 'Fechar');
   expect(await screen.findByText('R$ 70,00')).toBeOnTheScreen();
 });
 

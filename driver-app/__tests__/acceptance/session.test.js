@@ -53,13 +53,14 @@ async function approveRecovery(driver) {
 }
 
 test('acceptance check 10: offline Home shows the cached balance and disables payments', async () => {
+  await api.control.setClock('2026-03-11T07:50-03:00');
   const { setOnline, restart } = await launchSignedIn({ balanceCents: 348_290 });
 
   await setOnline(false);
   await restart();
 
   expect(await screen.findByText('R$ 3.482,90')).toBeOnTheScreen();
-  expect(screen.getByText(/^Atualizado (hoje|ontem) às \d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Atualizado hoje às 07:5\d$/)).toBeOnTheScreen();
   expect(getEnabledHomeActions()).toEqual([]);
 });
 

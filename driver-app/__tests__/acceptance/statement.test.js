@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { parse as parseOfx } from 'ofx-js';
 
+import { pressButton } from '../../test-support/pressButton';
 import { renderApp } from '../../test-support/renderApp';
 import { setUpApi } from '../../test-support/setUpApi';
 
@@ -34,9 +35,9 @@ async function restartOffline({ token }) {
 async function exportOfx({ token }) {
   const { user, device } = await renderApp({ apiUrl: api.apiUrl, token });
   await user.press(await screen.findByRole('tab', { name: 'Extrato' }));
-  await user.press(screen.getByRole('button', { name: 'Exportar extrato' }));
+  await pressButton(user, 'Exportar extrato');
   await user.press(screen.getByRole('radio', { name: /OFX/ }));
-  await user.press(screen.getByRole('button', { name: 'Gerar e enviar' }));
+  await pressButton(user, 'Gerar e enviar');
   await waitFor(() => expect(device.controls.state.sharedItems).toHaveLength(1));
 
   const [{ content }] = device.controls.state.sharedItems;

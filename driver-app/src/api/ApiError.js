@@ -65,4 +65,9 @@ export class ApiError extends Error {
       ['idempotency_key_in_flight', 'unexpected_response'].includes(this.code)
     );
   }
+
+  /** Whether the same request can succeed later. */
+  get isTransient() {
+    return this.isOutcomeUnknown || ['gateway_unavailable', 'rate_limited'].includes(this.code);
+  }
 }

@@ -5,7 +5,7 @@ import { formatAuthorization } from './client';
 
 /**
  * @param {ApiClient} api
- * @param {{ contact: string }} body
+ * @param {components['schemas']['ContactCodeRequest']} body
  */
 export function requestSignInCode(api, body) {
   return api.post('/auth/code', body);
@@ -13,7 +13,7 @@ export function requestSignInCode(api, body) {
 
 /**
  * @param {ApiClient} api
- * @param {{ contact: string, verificationCode: string }} body
+ * @param {components['schemas']['ContactVerification']} body
  * @returns {Promise<components['schemas']['VerifiedSignIn']>}
  */
 export function verifySignInCode(api, body) {
@@ -22,7 +22,7 @@ export function verifySignInCode(api, body) {
 
 /**
  * @param {ApiClient} api
- * @param {{ pin: string }} body
+ * @param {components['schemas']['PinEntry']} body
  * @returns {Promise<components['schemas']['SessionToken']>}
  */
 export function submitSignInPin(api, body) {

@@ -2,12 +2,11 @@ import { withIdempotencyKey } from './client';
 
 /** @import { ApiClient } from './client' */
 /** @import { components } from './schema' */
-/** @typedef {components['schemas']} Schemas */
 
 /**
  * @param {ApiClient} api
  * @param {string} boletoCode
- * @returns {Promise<Schemas['BillLookup']>}
+ * @returns {Promise<components['schemas']['BillLookup']>}
  */
 export function lookUpBill(api, boletoCode) {
   return api.get('/bills/lookup', { params: { boletoCode } });
@@ -15,9 +14,9 @@ export function lookUpBill(api, boletoCode) {
 
 /**
  * @param {ApiClient} api
- * @param {Schemas['BillPaymentRequest']} body
+ * @param {components['schemas']['BillPaymentRequest']} body
  * @param {string} idempotencyKey
- * @returns {Promise<Schemas['Bill']>}
+ * @returns {Promise<components['schemas']['Bill']>}
  */
 export function payBill(api, body, idempotencyKey) {
   return api.post('/bills/pay', body, withIdempotencyKey(idempotencyKey));
@@ -25,7 +24,8 @@ export function payBill(api, body, idempotencyKey) {
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<Schemas['Page_Bill']>}
+ * @param {string | null} cursor
+ * @returns {Promise<components['schemas']['Page_Bill']>}
  */
 export function listBills(api, cursor) {
   return api.get('/bills', { params: { cursor } });
@@ -33,7 +33,7 @@ export function listBills(api, cursor) {
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<Schemas['Page_Bill']>}
+ * @returns {Promise<components['schemas']['Page_Bill']>}
  */
 export function listScheduledBills(api) {
   return api.get('/bills/scheduled');
@@ -41,7 +41,8 @@ export function listScheduledBills(api) {
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<Schemas['Bill']>}
+ * @param {string} billId
+ * @returns {Promise<components['schemas']['Bill']>}
  */
 export function getBill(api, billId) {
   return api.get(`/bills/${billId}`);
@@ -49,7 +50,8 @@ export function getBill(api, billId) {
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<Schemas['Bill']>}
+ * @param {string} billId
+ * @returns {Promise<components['schemas']['Bill']>}
  */
 export function cancelBill(api, billId) {
   return api.post(`/bills/${billId}/cancel`);

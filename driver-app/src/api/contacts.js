@@ -1,10 +1,11 @@
 /** @import { ApiClient } from './client' */
+/** @import { components } from './schema' */
 
 /**
  * Sends a verification code that proves a further contact for the current session.
  *
  * @param {ApiClient} api
- * @param {{ contact: string }} body
+ * @param {components['schemas']['ContactCodeRequest']} body
  */
 export function requestContactCode(api, body) {
   return api.post('/contacts/code', body);
@@ -12,7 +13,7 @@ export function requestContactCode(api, body) {
 
 /**
  * @param {ApiClient} api
- * @param {{ contact: string, verificationCode: string }} body
+ * @param {components['schemas']['ContactVerification']} body
  */
 export function verifyContactCode(api, body) {
   return api.post('/contacts/verify', body);

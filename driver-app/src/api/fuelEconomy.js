@@ -23,7 +23,7 @@ export function getFillUp(api, orderId) {
 /**
  * @param {ApiClient} api
  * @param {string} orderId
- * @param {{ odometerKm: number, isFullTank: boolean, isConfirmed?: boolean }} reading
+ * @param {components['schemas']['OdometerReading']} reading
  * @returns {Promise<FillUp>}
  */
 export function saveOdometerReading(api, orderId, reading) {

@@ -15,7 +15,7 @@ export function getPump(api, pumpCode) {
 
 /**
  * @param {ApiClient} api
- * @param {{ pumpCode: string, fuelType: string, maxCents: number, shownPriceCents?: number, pin: string }} body
+ * @param {components['schemas']['FuelAuthorisationRequest']} body
  * @param {string} idempotencyKey
  * @returns {Promise<FuelOrder>}
  */

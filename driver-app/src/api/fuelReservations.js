@@ -6,7 +6,7 @@ import { withIdempotencyKey } from './client';
 
 /**
  * @param {ApiClient} api
- * @param {{ fuelType: string, maxCents: number, pin: string }} body
+ * @param {components['schemas']['FuelReservationRequest']} body
  * @param {string} idempotencyKey
  * @returns {Promise<FuelReservation>}
  */

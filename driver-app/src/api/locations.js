@@ -1,9 +1,9 @@
 /** @import { ApiClient } from './client' */
-/** @import { components } from './schema' */
+/** @import { components, operations } from './schema' */
 
 /**
  * @param {ApiClient} api
- * @param {{ lat?: number, lng?: number, query?: string, sort?: 'distance' | 'price', fuelType?: string, cursor?: string }} params
+ * @param {operations['search_stations']['parameters']['query']} params
  * @returns {Promise<components['schemas']['StationList']>}
  */
 export function listStations(api, params) {
@@ -12,7 +12,7 @@ export function listStations(api, params) {
 
 /**
  * @param {ApiClient} api
- * @param {{ lat?: number, lng?: number, query?: string, cursor?: string }} params
+ * @param {operations['search_atms']['parameters']['query']} params
  * @returns {Promise<components['schemas']['Page_Atm']>}
  */
 export function listAtms(api, params) {

@@ -1,13 +1,12 @@
 import { withIdempotencyKey } from './client';
 
 /** @import { ApiClient } from './client' */
-/** @import { components } from './schema' */
-/** @typedef {components['schemas']} Schemas */
+/** @import { components, operations } from './schema' */
 
 /**
  * @param {ApiClient} api
- * @param {{ key: string, keyType?: Schemas['PixKeyType'] }} params
- * @returns {Promise<Schemas['PixLookup']>}
+ * @param {operations['look_up_pix_key']['parameters']['query']} params
+ * @returns {Promise<components['schemas']['PixLookup']>}
  */
 export function lookUpKey(api, params) {
   return api.get('/pix/keys/lookup', { params });
@@ -15,8 +14,8 @@ export function lookUpKey(api, params) {
 
 /**
  * @param {ApiClient} api
- * @param {Schemas['PixCodeLookupRequest']} body
- * @returns {Promise<Schemas['PixLookup']>}
+ * @param {components['schemas']['PixCodeLookupRequest']} body
+ * @returns {Promise<components['schemas']['PixLookup']>}
  */
 export function lookUpCode(api, body) {
   return api.post('/pix/codes/lookup', body);
@@ -24,8 +23,8 @@ export function lookUpCode(api, body) {
 
 /**
  * @param {ApiClient} api
- * @param {Schemas['PixAccountLookupRequest']} body
- * @returns {Promise<Schemas['PixLookup']>}
+ * @param {components['schemas']['PixAccountLookupRequest']} body
+ * @returns {Promise<components['schemas']['PixLookup']>}
  */
 export function lookUpAccount(api, body) {
   return api.post('/pix/accounts/lookup', body);
@@ -34,7 +33,7 @@ export function lookUpAccount(api, body) {
 /**
  * @param {ApiClient} api
  * @param {{ recipientId: string }} params
- * @returns {Promise<Schemas['PixLookup']>}
+ * @returns {Promise<components['schemas']['PixLookup']>}
  */
 export function lookUpRecipient(api, { recipientId }) {
   return api.post(`/pix/recipients/${recipientId}/lookup`);
@@ -42,7 +41,7 @@ export function lookUpRecipient(api, { recipientId }) {
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<Schemas['Page_PixRecentRecipient']>}
+ * @returns {Promise<components['schemas']['Page_PixRecentRecipient']>}
  */
 export function listRecentRecipients(api) {
   return api.get('/pix/recipients');
@@ -50,7 +49,7 @@ export function listRecentRecipients(api) {
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<Schemas['Page_Bank']>}
+ * @returns {Promise<components['schemas']['Page_Bank']>}
  */
 export function listBanks(api) {
   return api.get('/pix/banks');
@@ -58,9 +57,9 @@ export function listBanks(api) {
 
 /**
  * @param {ApiClient} api
- * @param {Schemas['PixTransferRequest']} body
+ * @param {components['schemas']['PixTransferRequest']} body
  * @param {string} idempotencyKey
- * @returns {Promise<Schemas['Transaction']>}
+ * @returns {Promise<components['schemas']['Transaction']>}
  */
 export function sendPix(api, body, idempotencyKey) {
   return api.post('/pix/send', body, withIdempotencyKey(idempotencyKey));
@@ -68,9 +67,9 @@ export function sendPix(api, body, idempotencyKey) {
 
 /**
  * @param {ApiClient} api
- * @param {Schemas['PixRefundRequest']} body
+ * @param {components['schemas']['PixRefundRequest']} body
  * @param {string} idempotencyKey
- * @returns {Promise<Schemas['Transaction']>}
+ * @returns {Promise<components['schemas']['Transaction']>}
  */
 export function refundPix(api, body, idempotencyKey) {
   return api.post('/pix/refunds', body, withIdempotencyKey(idempotencyKey));

@@ -25,7 +25,7 @@ export function requestPinRecovery(api, formData, onProgress) {
 
 /**
  * @param {ApiClient} api
- * @param {{ newPin: string }} body
+ * @param {components['schemas']['PinRecoveryCompletion']} body
  * @returns {Promise<components['schemas']['SessionToken']>}
  */
 export function completePinRecovery(api, body) {

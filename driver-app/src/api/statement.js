@@ -15,6 +15,7 @@ export function listTransactions(api, params) {
 
 /**
  * @param {ApiClient} api
+ * @param {string} transactionId
  * @returns {Promise<components['schemas']['Receipt']>}
  */
 export function getReceipt(api, transactionId) {

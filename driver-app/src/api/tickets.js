@@ -3,6 +3,7 @@
 
 /**
  * @param {ApiClient} api
+ * @param {string | null} cursor
  * @returns {Promise<components['schemas']['Page_TicketSummary']>}
  */
 export function listTickets(api, cursor) {
@@ -11,6 +12,7 @@ export function listTickets(api, cursor) {
 
 /**
  * @param {ApiClient} api
+ * @param {string} ticketId
  * @returns {Promise<components['schemas']['Ticket']>}
  */
 export function getTicket(api, ticketId) {
@@ -19,14 +21,16 @@ export function getTicket(api, ticketId) {
 
 /**
  * @param {ApiClient} api
+ * @param {components['schemas']['ProblemReport']} body
  * @returns {Promise<components['schemas']['Ticket']>}
  */
-export function createTicket(api, { transactionId, message }) {
-  return api.post('/tickets', { transactionId, message });
+export function createTicket(api, body) {
+  return api.post('/tickets', body);
 }
 
 /**
  * @param {ApiClient} api
+ * @param {{ ticketId: string } & components['schemas']['NewTicketMessage']} reply
  * @returns {Promise<components['schemas']['Ticket']>}
  */
 export function addTicketMessage(api, { ticketId, message }) {

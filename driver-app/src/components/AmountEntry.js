@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/layout';
 import { useLayoutMetrics } from '../theme/useLayoutMetrics';
+import { formatWholeReais } from '../utils/money';
 import AmountText from './AmountText';
 import AppText from './AppText';
 import Chip from './Chip';
@@ -11,6 +12,10 @@ import NumberPad from './NumberPad';
 import Panel from './Panel';
 
 const MAX_ENTRY_CENTS = 999_999_999;
+
+export function buildAmountPreset(cents) {
+  return { label: formatWholeReais(cents), cents };
+}
 
 function CentredDetail({ text }) {
   if (!text) return null;

@@ -5,9 +5,9 @@ import { spacing } from '../theme/layout';
 import Divider from './Divider';
 import Panel from './Panel';
 
-export default function ListPanel({ style, children, ...panelProps }) {
+export default function ListPanel({ children, ...panelProps }) {
   return (
-    <Panel style={[styles.panel, style]} {...panelProps}>
+    <Panel style={styles.panel} {...panelProps}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <Divider />}

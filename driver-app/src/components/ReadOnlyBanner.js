@@ -10,7 +10,7 @@ import AlertBanner from './AlertBanner';
 const ICONS = { offline: WifiOff, server_error: CloudAlert };
 
 /** Shows only in read-only mode. With `updatedAt` it gives the age of the data on screen. */
-export default function ReadOnlyBanner({ updatedAt, message, style }) {
+export default function ReadOnlyBanner({ updatedAt, message }) {
   const cause = useReadOnlyCause();
   const serverTime = useServerTime();
 
@@ -25,7 +25,6 @@ export default function ReadOnlyBanner({ updatedAt, message, style }) {
       icon={ICONS[cause]}
       title={restriction.title}
       message={message ?? ageMessage ?? restriction.message}
-      style={style}
     />
   );
 }

@@ -22,21 +22,19 @@ const VIGNETTE_COLORS = [colors.scrim, colors.transparent, colors.transparent, c
 
 /**
  * A whole scanner screen. `format` is `qr` or `itf`. `onScan(text)` fires for every camera frame
- * with a code in view, except while `isPaused` or `isBusy`.
+ * with a code in view, except while `isBusy`. `onRetry` adds a button.
  */
 export default function ScannerLayout({
   title,
   instruction,
   format = 'qr',
-  frame = format === 'qr' ? 'square' : 'wide',
   onScan,
-  isPaused = false,
   isBusy = false,
   error,
   permissionReason,
   typedLabel = 'Digitar o código',
   onTypedPress,
-  footer,
+  onRetry,
 }) {
   const { ScannerView } = useDevice().camera;
   const { status, requestPermission } = usePermission('camera');
@@ -45,7 +43,7 @@ export default function ScannerLayout({
   const isCameraActive = status === 'granted' && !hasCameraFailed;
 
   function handleScan(text) {
-    if (!isPaused && !isBusy) onScan(text);
+    if (!isBusy) onScan(text);
   }
 
   const camera = (
@@ -78,14 +76,14 @@ export default function ScannerLayout({
       backdrop={isCameraActive && camera}
       footer={
         <>
-          {footer}
+          {onRetry && <Button label="Tentar de novo" onPress={onRetry} />}
           <Button variant="secondary" icon={Keyboard} label={typedLabel} onPress={onTypedPress} />
         </>
       }
     >
       {isCameraActive && (
         <View style={styles.viewfinder}>
-          <ScannerFrame shape={frame} isBusy={isBusy} />
+          <ScannerFrame shape={format === 'qr' ? 'square' : 'wide'} isBusy={isBusy} />
           {error ? (
             <AlertBanner tone="danger" message={error} />
           ) : (

@@ -29,7 +29,6 @@ export default function ScreenLayout({
   isScrollable = true,
   onRefresh,
   refreshing = false,
-  contentStyle,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -68,21 +67,16 @@ export default function ScreenLayout({
               }
             >
               {hero}
-              <View
-                style={[
-                  styles.content,
-                  styles.scrollContent,
-                  hero && styles.belowHero,
-                  contentStyle,
-                ]}
-              >
+              <View style={[styles.content, styles.scrollContent, hero && styles.belowHero]}>
                 {children}
               </View>
             </ScrollView>
           ) : (
-            <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
+            <View style={[styles.content, styles.fill]}>{children}</View>
           )}
-          {footer ? <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>
+          ) : null}
         </KeyboardAvoidingView>
       </View>
     </InverseSurfaceContext>

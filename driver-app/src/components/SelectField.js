@@ -15,13 +15,12 @@ export default function SelectField({
   onChange,
   placeholder = 'Escolher',
   error,
-  style,
 }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   return (
-    <View style={[fieldStyles.field, style]}>
+    <View style={fieldStyles.field}>
       <AppText variant="label">{label}</AppText>
       <Pressable
         role="button"

@@ -4,10 +4,10 @@ import { colors, tones } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import AppText from './AppText';
 
-export default function Tag({ label, tone = 'neutral', icon: Icon, style }) {
+export default function Tag({ label, tone = 'neutral', icon: Icon }) {
   const color = colors[tones[tone].foreground];
   return (
-    <View style={[styles.tag, { backgroundColor: colors[tones[tone].background] }, style]}>
+    <View style={[styles.tag, { backgroundColor: colors[tones[tone].background] }]}>
       {Icon && <Icon size={15} color={color} style={styles.icon} />}
       <AppText variant="caption" style={{ color }}>
         {label}

@@ -30,12 +30,15 @@ export const push = {
     return { platform: type, token: data };
   },
 
-  /** Removes the delivered notifications and revokes the token, which Android cannot do offline. */
-  unregister: () =>
-    Promise.allSettled([
-      Notifications.dismissAllNotificationsAsync(),
+  /** Removes the delivered notifications, and returns whether the token was revoked. */
+  async unregister() {
+    const [revocation] = await Promise.allSettled([
+      // Android rejects this offline.
       Notifications.unregisterForNotificationsAsync(),
-    ]),
+      Notifications.dismissAllNotificationsAsync(),
+    ]);
+    return revocation.status === 'fulfilled';
+  },
 
   /** Calls `listener(data)` once for each tap, including the one that launched the app. */
   subscribeToTaps(listener) {

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { selectServerTime } from '../stores/accountStore';
+import { useIsForeground } from './useIsForeground';
 import { useServices } from './useServices';
 
 /** Returns the server's current time in milliseconds, and re-renders every `intervalMs`. */
 export function useServerTime(intervalMs = 60_000) {
   const { stores } = useServices();
-  const isForeground = useStore(stores.connection, (state) => state.isForeground);
+  const isForeground = useIsForeground();
   const [serverTime, setServerTime] = useState(() => selectServerTime(stores.account.getState()));
 
   useEffect(() => {

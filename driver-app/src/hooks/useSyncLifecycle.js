@@ -6,9 +6,12 @@ import { startRecovery } from '../offline/recovery';
 import { selectSignedInToken } from '../stores/sessionStore';
 
 /** Keeps the data current while the app is signed in, connected and in the foreground. */
-export function useSyncLifecycle({ device, stores, sync }) {
+export function useSyncLifecycle({ device, session, stores, sync }) {
   const token = useStore(stores.session, selectSignedInToken);
   const canSync = useStore(stores.connection, (state) => state.isConnected && state.isForeground);
+
+  // The network's first report is a change too, so this also runs at launch.
+  useEffect(() => stores.connection.subscribe(session.revokePushToken), [session, stores]);
 
   useEffect(
     () => device.network.subscribe((isConnected) => stores.connection.setState({ isConnected })),

@@ -23,14 +23,23 @@ export function createSession({ device, stores, accountStores, offlineQueryCache
     return Promise.all([...accountStores.map(resetStore), offlineQueryCache.clear()]);
   }
 
+  async function revokePushToken() {
+    if (stores.session.getState().isPushRevocationPending && (await device.push.unregister())) {
+      await stores.session.setState({ isPushRevocationPending: false });
+    }
+  }
+
   async function clearSession({ endReason = null } = {}) {
     const wasSignedIn = selectIsSignedIn(stores.session.getState());
-    await Promise.all([replaceSession({ endReason }), clearAccountData()]);
+    await Promise.all([
+      replaceSession({ endReason, isPushRevocationPending: wasSignedIn }),
+      clearAccountData(),
+    ]);
     device.sharing.deleteFiles();
     // Before a sign-in the photos belong to the onboarding draft, which outlives a limited token.
     if (wasSignedIn) {
       device.photos.deleteAllPhotos();
-      device.push.unregister();
+      revokePushToken();
     }
   }
 
@@ -49,6 +58,9 @@ export function createSession({ device, stores, accountStores, offlineQueryCache
 
     /** Wipes the token and all account data. Welcome explains `endReason` to the driver. */
     clear: clearSession,
+
+    /** Retries the revocation that an offline sign-out could not complete, if there is one. */
+    revokePushToken,
 
     /** Keeps the limited token that verifying `contact` gave. The signed-out screens stay open. */
     setLimitedToken: ({ token, nextStep, contact }) =>

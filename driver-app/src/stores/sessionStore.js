@@ -16,6 +16,8 @@ export function createSessionStore(secureStorage) {
       entryRoute: null,
       // Why the server ended the last session.
       endReason: null,
+      // Set from a sign-out until the phone's push token has been revoked.
+      isPushRevocationPending: false,
     }),
     {
       name: 'session',

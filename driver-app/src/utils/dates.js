@@ -64,22 +64,22 @@ function compareWithToday(calendarDate, now) {
   };
 }
 
-export function formatRelativeDay(instant, now = Date.now()) {
+export function formatRelativeDay(instant, now) {
   const { date, dayName, isCurrentYear } = compareWithToday(toCalendarDate(instant), now);
   return dayName ?? date.format(isCurrentYear ? 'DD/MM' : DISPLAY_DATE_FORMAT);
 }
 
-export function formatRelativeDateTime(instant, now = Date.now()) {
+export function formatRelativeDateTime(instant, now) {
   return `${formatRelativeDay(instant, now)} às ${formatTime(instant)}`;
 }
 
-export function formatDayHeading(calendarDate, now = Date.now()) {
+export function formatDayHeading(calendarDate, now) {
   const { date, dayName, isCurrentYear } = compareWithToday(calendarDate, now);
   const format = isCurrentYear ? 'dddd, D [de] MMMM' : 'D [de] MMMM [de] YYYY';
   return capitaliseText(dayName ?? date.format(format).replace('-feira', ''));
 }
 
-export function formatAge(instant, now = Date.now()) {
+export function formatAge(instant, now) {
   const countElapsed = (unit) => dayjs.utc(now).diff(dayjs.utc(instant), unit);
   if (countElapsed('minute') < 1) return 'agora';
   if (countElapsed('hour') < 1) return `há ${countElapsed('minute')} min`;

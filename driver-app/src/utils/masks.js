@@ -19,7 +19,7 @@ export function maskCpf(text) {
   return formatCpf(text);
 }
 
-export function maskCnpj(text) {
+function maskCnpj(text) {
   return formatCnpj(text, { version: 2 });
 }
 

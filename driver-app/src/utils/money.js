@@ -1,4 +1,3 @@
-import { keepDigits } from './masks';
 import { formatNumber, NO_BREAK_SPACE } from './units';
 
 export const CENTS_PER_REAL = 100;
@@ -26,9 +25,4 @@ export function formatSignedCents(cents, direction) {
 /** Rounds down, so that a saving or a limit is never overstated. */
 export function formatWholeReais(cents) {
   return `${CURRENCY_PREFIX}${formatNumber(Math.floor(cents / CENTS_PER_REAL))}`;
-}
-
-/** Reads the digits of `text` as centavos, as a card terminal does: "R$ 1,234" is 1234. */
-export function parseDigitsAsCents(text) {
-  return Number(keepDigits(text));
 }

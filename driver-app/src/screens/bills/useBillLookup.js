@@ -1,28 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { lookUpBill } from '../../api/bills';
-import { useApiMutation } from '../../hooks/useApiMutation';
-import { useDevice } from '../../hooks/useDevice';
+import { useLookup } from '../../hooks/useLookup';
 
 export function getReviewRouteName(lookup) {
   return lookup.amountRange ? 'BillAmount' : 'BillReview';
 }
 
-/** `start(boletoCode)` finds a bill and calls `onFound(lookup)`. By default its review opens. */
+/** `useLookup` for a boleto code. Without `onFound`, the bill's review opens. */
 export function useBillLookup(onFound) {
   const navigation = useNavigation();
-  const { haptics } = useDevice();
-  const { mutate, reset, error, isPending, variables } = useApiMutation({
-    request: lookUpBill,
-    onError: () => haptics.playError(),
-  });
-
-  function handleSuccess(lookup) {
-    if (!navigation.isFocused()) return;
-    if (onFound) onFound(lookup);
-    else navigation.navigate(getReviewRouteName(lookup), { lookup });
-  }
-
-  const start = (boletoCode) => mutate(boletoCode, { onSuccess: handleSuccess });
-  return { start, retry: () => start(variables), reset, error, isPending };
+  const openReview = (lookup) => navigation.navigate(getReviewRouteName(lookup), { lookup });
+  return useLookup(lookUpBill, onFound ?? openReview);
 }

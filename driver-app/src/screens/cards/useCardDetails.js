@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { revealCardDetails } from '../../api/cards';
+import { useDevice } from '../../hooks/useDevice';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { usePinAction } from '../../hooks/usePinAction';
-import { useServices } from '../../hooks/useServices';
 
 export const DETAILS_TIMEOUT_MS = 60_000;
 
@@ -13,8 +13,8 @@ export const DETAILS_TIMEOUT_MS = 60_000;
  * and are dropped after `DETAILS_TIMEOUT_MS` or when the screen or the app leaves the foreground.
  */
 export function useCardDetails(cardId) {
-  const { device, stores } = useServices();
-  const isForeground = useStore(stores.connection, (state) => state.isForeground);
+  const device = useDevice();
+  const isForeground = useIsForeground();
   const isFocused = useIsFocused();
   const [details, setDetails] = useState(null);
   const reveal = usePinAction({

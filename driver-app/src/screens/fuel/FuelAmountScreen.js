@@ -3,21 +3,22 @@ import Toast from 'react-native-toast-message';
 
 import { authoriseFuel } from '../../api/fuelOrders';
 import AlertBanner from '../../components/AlertBanner';
+import { buildAmountPreset } from '../../components/AmountEntry';
 import ConfirmationSheet from '../../components/ConfirmationSheet';
 import { useAccount } from '../../hooks/useAccount';
 import { usePayment } from '../../hooks/usePayment';
 import { formatCity } from '../locations/locationText';
 import { useFuelType, useTruck } from '../truck/useTruck';
 import FillUpEstimate from './FillUpEstimate';
-import FuelHoldLayout, { createAmountPreset } from './FuelHoldLayout';
+import FuelHoldLayout from './FuelHoldLayout';
 import FuelTypeOptions from './FuelTypeOptions';
 import { getDieselPrice } from './pricing';
 import StationOfflineBanner from './StationOfflineBanner';
 import { useFuelOrderCacheWriter } from './useFuelOrder';
 import { usePump } from './usePump';
 
-const DIESEL_PRESETS = [100_000, 200_000].map(createAmountPreset);
-const OTHER_PRODUCT_PRESETS = [10_000, 20_000, 50_000].map(createAmountPreset);
+const DIESEL_PRESETS = [100_000, 200_000].map(buildAmountPreset);
+const OTHER_PRODUCT_PRESETS = [10_000, 20_000, 50_000].map(buildAmountPreset);
 
 function OpenOrderBanner({ order, navigation }) {
   return (

@@ -1,16 +1,11 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 
 import AmountEntry from '../../components/AmountEntry';
-import Button from '../../components/Button';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useAccount } from '../../hooks/useAccount';
-import { formatCents, formatWholeReais } from '../../utils/money';
-import PaymentAlert from '../payment/PaymentAlert';
-import PinSheet from '../payment/PinSheet';
-
-export function createAmountPreset(cents) {
-  return { label: formatWholeReais(cents), cents };
-}
+import { formatCents } from '../../utils/money';
+import { getFundsError } from '../payment/funds';
+import PinActionFooter from '../payment/PinActionFooter';
 
 /**
  * A whole screen that takes the amount to hold for fuel and confirms `payment` with the PIN.
@@ -29,7 +24,7 @@ export default function FuelHoldLayout({
   ...amountEntryProps
 }) {
   const account = useAccount();
-  const exceedsBalance = account !== null && cents > account.availableCents;
+  const fundsError = getFundsError(cents, account);
 
   function changeAmount(newCents) {
     payment.clearError();
@@ -37,15 +32,12 @@ export default function FuelHoldLayout({
   }
 
   const footer = (
-    <>
-      <PaymentAlert payment={payment} />
-      <Button
-        label={actionLabel}
-        trailingIcon={ArrowRight}
-        isDisabled={payment.isDisabled || Boolean(blocker) || cents === 0 || exceedsBalance}
-        onPress={payment.requestPin}
-      />
-    </>
+    <PinActionFooter
+      action={payment}
+      label={actionLabel}
+      trailingIcon={ArrowRight}
+      isDisabled={Boolean(blocker) || cents === 0 || fundsError !== null}
+    />
   );
 
   return (
@@ -56,12 +48,11 @@ export default function FuelHoldLayout({
         label="Abastecer até"
         cents={cents}
         caption={account && `Disponível: ${formatCents(account.availableCents)}`}
-        error={exceedsBalance ? 'Saldo insuficiente' : null}
+        error={fundsError}
         note="Você só paga o que entrar no tanque."
         onChange={changeAmount}
         {...amountEntryProps}
       />
-      <PinSheet {...payment.pinSheetProps} />
     </ScreenLayout>
   );
 }

@@ -20,7 +20,7 @@ export default function PumpCodeScreen() {
   const form = useFormik({
     initialValues: { pumpCode: '' },
     validationSchema,
-    onSubmit: async ({ pumpCode }) => lookup.findPump(keepDigits(pumpCode)),
+    onSubmit: async ({ pumpCode }) => lookup.startLookup(keepDigits(pumpCode)),
   });
 
   function changeCode(text) {

@@ -1,7 +1,7 @@
 import { getFuelOrder } from '../../api/fuelOrders';
 import { useAccount } from '../../hooks/useAccount';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useServices } from '../../hooks/useServices';
+import { useCacheWriter } from '../../hooks/useCacheWriter';
 
 const getQueryKey = (orderId) => ['fuelOrder', orderId];
 
@@ -23,6 +23,5 @@ export function useFuelOrder(orderId) {
 
 /** Returns a function that hands an order from a response to `useFuelOrder`. */
 export function useFuelOrderCacheWriter() {
-  const { queryClient } = useServices();
-  return (order) => queryClient.setQueryData(getQueryKey(order.id), order);
+  return useCacheWriter(getQueryKey);
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getPump } from '../../api/fuelOrders';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useLookup } from '../../hooks/useLookup';
 
 // Spares the amount screen a second request straight after the lookup.
 const PUMP_STALE_TIME_MS = 30_000;
@@ -10,16 +10,10 @@ const PUMP_STALE_TIME_MS = 30_000;
 /** Eight digits, optionally in two groups. The server verifies the check digit. */
 export const PUMP_CODE_PATTERN = /^\d{4} ?\d{4}$/;
 
-/** `findPump(pumpCode)` looks the pump up and, if the screen is still open, goes on to the amount. */
+/** `useLookup` for a pump code, which goes on to the amount. */
 export function usePumpLookup() {
   const navigation = useNavigation();
-  const { mutate, ...lookup } = useApiMutation({ request: getPump });
-
-  function findPump(pumpCode) {
-    mutate(pumpCode, { onSuccess: (pump) => navigation.navigate('FuelAmount', { pump }) });
-  }
-
-  return { ...lookup, findPump };
+  return useLookup(getPump, (pump) => navigation.navigate('FuelAmount', { pump }));
 }
 
 /** Keeps the prices and the availability of `initialPump`, a lookup's result, current. */

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import { createFuelReservation } from '../../api/fuelReservations';
+import { buildAmountPreset } from '../../components/AmountEntry';
 import { usePayment } from '../../hooks/usePayment';
-import FuelHoldLayout, { createAmountPreset } from '../fuel/FuelHoldLayout';
+import FuelHoldLayout from '../fuel/FuelHoldLayout';
 import FuelTypeOptions from '../fuel/FuelTypeOptions';
 import { useFuelType } from '../truck/useTruck';
 import { useReservationCacheWriter } from './useFuelReservation';
 
-const PRESETS = [100_000, 200_000, 300_000].map(createAmountPreset);
+const PRESETS = [100_000, 200_000, 300_000].map(buildAmountPreset);
 
 export default function FuelReservationScreen() {
   const [fuelType, setFuelType] = useFuelType();

@@ -12,6 +12,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useServices } from '../../hooks/useServices';
 import { buildStatusRoute } from '../../navigation/paymentDestinations';
 import { formatTime } from '../../utils/dates';
+import { useStoredReservation } from '../fuelCode/useFuelReservation';
 import { useAmountFormatter } from './useAmountFormatter';
 
 const UNKNOWN_OUTCOME = { title: 'Processando', icon: Hourglass, tone: 'warning' };
@@ -59,7 +60,7 @@ export default function OpenOperations({ account }) {
   const navigation = useNavigation();
   const { stores } = useServices();
   const attempts = useStore(stores.payments, (state) => state.attempts);
-  const reservation = useStore(stores.fuelCode, (state) => state.reservation);
+  const reservation = useStoredReservation();
   const formatAmount = useAmountFormatter();
   const serverTime = useServerTime();
 

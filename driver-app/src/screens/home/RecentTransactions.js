@@ -39,7 +39,7 @@ export default function RecentTransactions({ transactions, isPixAvailable }) {
                 ? 'Receba um Pix para colocar dinheiro na conta.'
                 : 'Entradas e saídas aparecem aqui.'
             }
-            onPress={isPixAvailable ? () => navigation.navigate('PixHome') : undefined}
+            onPress={isPixAvailable ? () => navigation.navigate('PixReceive') : undefined}
           />
         )}
         {transactions.map((transaction) => (

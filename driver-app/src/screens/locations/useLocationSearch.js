@@ -1,12 +1,10 @@
 import { useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { useApiListQuery } from '../../hooks/useApiQuery';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useOfflineLocations } from './useOfflineLocations';
 import { usePosition } from './usePosition';
-
-const SEARCH_DEBOUNCE_MS = 350;
 
 /**
  * The state of a LocationList: the locations of `kind` (`stations` or `atms`) near the phone or
@@ -15,7 +13,7 @@ const SEARCH_DEBOUNCE_MS = 350;
  */
 export function useLocationSearch({ kind, request, params }) {
   const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
+  const query = useSearchQuery(searchText);
   const geolocation = usePosition();
   const { position } = geolocation;
   const offlineLocations = useOfflineLocations(kind);

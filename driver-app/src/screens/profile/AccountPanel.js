@@ -1,11 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet, View } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import AppText from '../../components/AppText';
 import HeroPanel from '../../components/HeroPanel';
 import IconButton from '../../components/IconButton';
-import { useDevice } from '../../hooks/useDevice';
+import { useCopyText } from '../../hooks/useCopyText';
 import { spacing } from '../../theme/layout';
 
 function AccountField({ label, value }) {
@@ -18,12 +17,8 @@ function AccountField({ label, value }) {
 }
 
 export default function AccountPanel({ account: { name, branch, number } }) {
-  const { clipboard } = useDevice();
-
-  async function copyAccountDetails() {
-    await clipboard.setText(`${name}\nTrecho\nAgência ${branch}\nConta ${number}`);
-    Toast.show({ type: 'success', text1: 'Dados da conta copiados.' });
-  }
+  const copyText = useCopyText();
+  const details = `${name}\nTrecho\nAgência ${branch}\nConta ${number}`;
 
   return (
     <HeroPanel>
@@ -36,7 +31,11 @@ export default function AccountPanel({ account: { name, branch, number } }) {
           <AccountField label="Agência" value={branch} />
           <AccountField label="Conta" value={number} />
         </View>
-        <IconButton icon={Copy} label="Copiar dados da conta" onPress={copyAccountDetails} />
+        <IconButton
+          icon={Copy}
+          label="Copiar dados da conta"
+          onPress={() => copyText(details, 'Dados da conta copiados.')}
+        />
       </View>
     </HeroPanel>
   );

@@ -52,7 +52,7 @@ export default function CloseAccountScreen({ navigation }) {
       action={closure}
       variant="danger"
       label="Encerrar minha conta"
-      isDisabled={closure.isDisabled || blockers.length > 0}
+      isDisabled={blockers.length > 0}
     />
   );
 

@@ -9,6 +9,7 @@ import QueryFallback from '../../components/QueryFallback';
 import ScreenLayout from '../../components/ScreenLayout';
 import StatusHero from '../../components/StatusHero';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useServices } from '../../hooks/useServices';
 import { selectIsSignedIn } from '../../stores/sessionStore';
 import ReviewTimeline from '../accountStatus/ReviewTimeline';
@@ -63,7 +64,7 @@ function ApprovedRecovery({ onCompleted }) {
 export default function PinRecoveryScreen({ navigation }) {
   const { queryClient, session, stores, sync } = useServices();
   const isSignedIn = useStore(stores.session, selectIsSignedIn);
-  const isForeground = useStore(stores.connection, (state) => state.isForeground);
+  const isForeground = useIsForeground();
   const { data: recovery, ...query } = useApiQuery({
     queryKey: QUERY_KEY,
     request: getPinRecovery,

@@ -12,7 +12,11 @@ import QueryFallback from '../../components/QueryFallback';
 import { usePaymentRestriction } from '../../hooks/usePaymentRestriction';
 import { spacing } from '../../theme/layout';
 
-const PIX_ACTION = { actionLabel: 'Receber um Pix', routeName: 'PixKeys', canBeRestricted: true };
+const PIX_ACTION = {
+  actionLabel: 'Receber um Pix',
+  routeName: 'PixReceive',
+  canBeRestricted: true,
+};
 const STATIONS_ACTION = { actionLabel: 'Ver postos perto de mim', routeName: 'Stations' };
 
 const EMPTY_STATES = {

@@ -2,18 +2,17 @@ import Download from 'lucide-react-native/icons/download';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import IconButton from '../../components/IconButton';
 import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import SegmentedControl from '../../components/SegmentedControl';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import SearchControls from './SearchControls';
 import StatementList from './StatementList';
 import StatementPlaceholder from './StatementPlaceholder';
 import { useStatement } from './useStatement';
 
-const SEARCH_DEBOUNCE_MS = 350;
 const EMPTY_SEARCH = { text: '', period: null };
 const FILTER_OPTIONS = [
   { value: 'all', label: 'Tudo' },
@@ -27,8 +26,7 @@ export default function StatementScreen({ navigation }) {
   // Null while the search controls are closed.
   const [search, setSearch] = useState(null);
   const { text, period } = search ?? EMPTY_SEARCH;
-  const [debouncedText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
-  const query = text ? debouncedText : '';
+  const query = useSearchQuery(text);
   const statement = useStatement({ filter, query, period });
 
   function resetCriteria() {

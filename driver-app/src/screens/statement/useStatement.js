@@ -29,7 +29,7 @@ function hasNewerItem(stored, list) {
 export function useStatement({ filter, query, period }) {
   const params = {
     filter,
-    query: query || undefined,
+    query,
     startDate: period?.startDate,
     endDate: period?.endDate,
   };

@@ -1,6 +1,6 @@
 import { getTicket } from '../../api/tickets';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useServices } from '../../hooks/useServices';
+import { useCacheWriter } from '../../hooks/useCacheWriter';
 
 const getQueryKey = (ticketId) => ['ticket', ticketId];
 
@@ -14,6 +14,5 @@ export function useTicket(ticketId) {
 
 /** Returns a function that caches a mutation's ticket, so that showing it needs no more signal. */
 export function useTicketCacheWriter() {
-  const { queryClient } = useServices();
-  return (ticket) => queryClient.setQueryData(getQueryKey(ticket.id), ticket);
+  return useCacheWriter(getQueryKey);
 }

@@ -1,20 +1,18 @@
-import { useFormik } from 'formik';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import X from 'lucide-react-native/icons/x';
-import { Keyboard } from 'react-native';
 
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import PageHeading from '../../../components/PageHeading';
 import ScreenLayout from '../../../components/ScreenLayout';
 import TextField from '../../../components/TextField';
-import { useDevice } from '../../../hooks/useDevice';
 import { usePaymentRestriction } from '../../../hooks/usePaymentRestriction';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useLayoutMetrics } from '../../../theme/useLayoutMetrics';
 import PaymentAlert from '../../payment/PaymentAlert';
+import { useLookupForm } from '../../payment/useLookupForm';
 import UpcomingBills from '../schedules/UpcomingBills';
 import { useBillLookup } from '../useBillLookup';
 import { boletoCodeSchema, maskBoletoCode } from './boletoCode';
@@ -22,34 +20,19 @@ import { boletoCodeSchema, maskBoletoCode } from './boletoCode';
 const CODE_GROUP_COUNT = 5;
 
 export default function BillHomeScreen({ navigation }) {
-  const { clipboard } = useDevice();
   const { isLargeText } = useLayoutMetrics();
   const restriction = usePaymentRestriction();
   const isRestricted = restriction !== null;
   const lookup = useBillLookup();
-  const form = useFormik({
-    initialValues: { code: '' },
+  const { form, changeText, pasteText } = useLookupForm({
     validationSchema: boletoCodeSchema,
-    validateOnChange: false,
-    async onSubmit({ code }) {
-      Keyboard.dismiss();
-      lookup.start(code);
-    },
+    mask: maskBoletoCode,
+    emptyClipboardMessage: 'Nada para colar. Copie o código do boleto primeiro.',
+    onChange: lookup.reset,
+    onSubmit: lookup.startLookup,
   });
 
-  function changeCode(code) {
-    lookup.reset();
-    form.resetForm({ values: { code } });
-  }
-
-  async function pasteCode() {
-    const code = maskBoletoCode((await clipboard.getText()).trim());
-    const errors = await form.setValues({ code }, true);
-    if (!code) form.setFieldError('code', 'Nada para colar. Copie o código do boleto primeiro.');
-    else if (!errors.code) lookup.start(code);
-  }
-
-  const hasCode = form.values.code !== '';
+  const hasCode = form.values.text !== '';
   const footer = hasCode ? (
     <Button
       label="Continuar"
@@ -79,17 +62,17 @@ export default function BillHomeScreen({ navigation }) {
       <TextField
         label="Código do boleto"
         placeholder="Digite os números que ficam acima das barras"
-        value={form.values.code}
+        value={form.values.text}
         mask={maskBoletoCode}
-        error={form.errors.code ?? lookup.error?.title}
-        trailing={hasCode && <IconButton icon={X} label="Apagar" onPress={() => changeCode('')} />}
+        error={form.errors.text ?? lookup.error?.title}
+        trailing={hasCode && <IconButton icon={X} label="Apagar" onPress={() => changeText('')} />}
         inputMode="numeric"
         autoComplete="off"
         autoCorrect={false}
         multiline
         rows={isLargeText ? CODE_GROUP_COUNT : undefined}
         submitBehavior="submit"
-        onChangeText={changeCode}
+        onChangeText={changeText}
         onSubmitEditing={isRestricted ? undefined : form.submitForm}
       />
       {!hasCode && (
@@ -98,7 +81,7 @@ export default function BillHomeScreen({ navigation }) {
           icon={ClipboardPaste}
           label="Colar código"
           isDisabled={isRestricted}
-          onPress={pasteCode}
+          onPress={pasteText}
         />
       )}
       <UpcomingBills />

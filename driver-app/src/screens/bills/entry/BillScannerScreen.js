@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-import Button from '../../../components/Button';
 import ScannerLayout from '../../../components/ScannerLayout';
 import { useDevice } from '../../../hooks/useDevice';
+import { useDistinctScans } from '../../../hooks/useDistinctScans';
 import { usePermission } from '../../../hooks/usePermission';
 import { getReviewRouteName, useBillLookup } from '../useBillLookup';
 
@@ -19,26 +19,20 @@ function useLandscapeWhileScanning() {
 }
 
 export default function BillScannerScreen({ navigation }) {
-  const { haptics } = useDevice();
-  const { start, retry, error, isPending } = useBillLookup((lookup) =>
+  const { startLookup, retryLookup, error, isPending } = useBillLookup((lookup) =>
     navigation.replace(getReviewRouteName(lookup), { lookup }),
   );
   const previousRead = useRef(null);
-  const submittedBarcode = useRef(null);
+  const submitBarcode = useDistinctScans(startLookup);
   useLandscapeWhileScanning();
 
   // Cameras misread this symbology, so a barcode counts after two identical reads in a row.
   function handleScan(barcode) {
     if (!BARCODE_PATTERN.test(barcode)) return;
-    const isConfirmed = barcode === previousRead.current;
+    if (barcode === previousRead.current) submitBarcode(barcode);
     previousRead.current = barcode;
-    if (!isConfirmed || barcode === submittedBarcode.current) return;
-    submittedBarcode.current = barcode;
-    haptics.playTap();
-    start(barcode);
   }
 
-  const canRetry = error?.isOutcomeUnknown || error?.code === 'gateway_unavailable';
   return (
     <ScannerLayout
       format="itf"
@@ -48,7 +42,7 @@ export default function BillScannerScreen({ navigation }) {
       typedLabel="Digitar ou colar"
       isBusy={isPending}
       error={error?.title}
-      footer={canRetry && <Button label="Tentar de novo" onPress={retry} />}
+      onRetry={error?.isTransient && retryLookup}
       onScan={handleScan}
       onTypedPress={() => navigation.popTo('BillHome')}
     />

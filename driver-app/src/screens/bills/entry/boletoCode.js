@@ -7,7 +7,7 @@ const BANK_LINE_LENGTH = 47;
 const MAX_TEXT_LENGTH = 2000;
 
 export const boletoCodeSchema = object({
-  code: string()
+  text: string()
     .trim()
     .required('Digite ou cole o código do boleto.')
     .max(MAX_TEXT_LENGTH, 'O texto é longo demais. Cole só o código do boleto.'),

@@ -41,7 +41,7 @@ function describeSchedule({ status, scheduledFor, failureReason }, today) {
 
 function NewLookupFooter({ bill }) {
   const restriction = usePaymentRestriction();
-  const { start, error, isPending } = useBillLookup();
+  const { startLookup, error, isPending } = useBillLookup();
   return (
     <>
       <PaymentAlert payment={{ restriction, error }} />
@@ -49,7 +49,7 @@ function NewLookupFooter({ bill }) {
         label="Conferir e pagar"
         isDisabled={restriction !== null}
         isLoading={isPending}
-        onPress={() => start(bill.digitableLine)}
+        onPress={() => startLookup(bill.digitableLine)}
       />
     </>
   );

@@ -35,7 +35,12 @@ export default function ScheduledBillsScreen({ navigation }) {
 
   const header = (
     <>
-      <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      <SegmentedControl
+        label="Contas"
+        options={FILTER_OPTIONS}
+        value={filter}
+        onChange={setFilter}
+      />
       {list.items && <ReadOnlyBanner updatedAt={list.updatedAt} />}
     </>
   );

@@ -1,6 +1,6 @@
 import { getBill, listBills, listScheduledBills } from '../../../api/bills';
 import { useApiListQuery, useApiQuery } from '../../../hooks/useApiQuery';
-import { useServices } from '../../../hooks/useServices';
+import { useCacheWriter } from '../../../hooks/useCacheWriter';
 
 const LIST_REQUESTS = { scheduled: listScheduledBills, all: listBills };
 
@@ -21,6 +21,5 @@ export function useBill(billId) {
 
 /** Returns a function that caches a bill, so that showing it needs no more signal. */
 export function useBillCacheWriter() {
-  const { queryClient } = useServices();
-  return (bill) => queryClient.setQueryData(getQueryKey(bill.id), bill);
+  return useCacheWriter(getQueryKey);
 }

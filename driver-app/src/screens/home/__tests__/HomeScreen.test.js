@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildTransaction } from '../../../../test-support/fixtures';
 import { getEnabledHomeActions, HOME_ACTION_LABELS } from '../../../../test-support/homeActions';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem, NO_RESPONSE } from '../../../../test-support/stubServer';
 
@@ -32,7 +33,7 @@ test('hiding the balance hides every amount', async () => {
     prepareServices: storeFuelCode('2027-01-08T22:50:00Z'),
   });
 
-  await user.press(screen.getByRole('button', { name: 'Ocultar saldo' }));
+  await pressButton(user, 'Ocultar saldo');
 
   expect(screen.queryAllByText(/\d,\d\d/)).toEqual([]);
 });

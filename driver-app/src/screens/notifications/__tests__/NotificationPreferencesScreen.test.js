@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test-support/pressButton';
 import { PROFILE } from '../../../../test-support/profileFixtures';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { NETWORK_ERROR } from '../../../../test-support/stubServer';
@@ -41,7 +42,7 @@ test('leads to Settings when the permission is blocked', async () => {
     preset: { permissions: { notifications: 'blocked' } },
   });
 
-  await user.press(await screen.findByRole('button', { name: 'Abrir ajustes' }));
+  await pressButton(user, 'Abrir ajustes');
 
   expect(device.controls.state.settingsOpenCount).toBe(1);
 });

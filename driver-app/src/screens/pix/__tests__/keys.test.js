@@ -51,6 +51,19 @@ test('a new contact is registered after its code', async () => {
   expect(server.getRequests('POST /pix/keys')[1].body.value).toBe('frete@example.com');
 });
 
+test('a new contact takes the code that was sent under 30 seconds ago', async () => {
+  const { user } = await renderKeys([], {
+    'POST /pix/keys': createProblem(422, 'contact_not_verified'),
+    'POST /contacts/code': createProblem(429, 'rate_limited', '', { retryAfterSeconds: 20 }),
+  });
+  await pressButton(user, 'Cadastrar chave');
+  await user.press(await screen.findByRole('tab', { name: 'E-mail' }));
+
+  await pressButton(user, 'Aceitar e cadastrar');
+
+  expect(await screen.findByLabelText('Código de 6 números')).toBeOnTheScreen();
+});
+
 test('a key held at another bank shows its cause', async () => {
   const refusal = createProblem(409, 'pix_key_held_elsewhere', 'Está em outro banco.');
   const { user } = await renderKeys([], { 'POST /pix/keys': refusal });

@@ -8,6 +8,7 @@ import { requestContactCode, verifyContactCode } from '../../../api/contacts';
 import { registerPixKey } from '../../../api/pixKeys';
 import { useServices } from '../../../hooks/useServices';
 import { emailSchema, formatContact, phoneSchema } from '../../contact/contact';
+import { ignoreResendRefusal } from '../../contact/resendDelay';
 
 const CONTACT_FIELDS = { phone: { phone: phoneSchema }, email: { email: emailSchema } };
 const validationSchema = lazy(({ keyType }) => object(CONTACT_FIELDS[keyType]));
@@ -37,7 +38,7 @@ export function useKeyForm(profile, keys) {
       await registerPixKey(api, { keyType, value });
     } catch (error) {
       if (error.code !== 'contact_not_verified') throw error;
-      await requestContactCode(api, { contact: value });
+      await requestContactCode(api, { contact: value }).catch(ignoreResendRefusal);
       setContact(value);
       return;
     }

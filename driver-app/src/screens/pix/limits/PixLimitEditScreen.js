@@ -2,14 +2,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 
-import AmountEntry from '../../../components/AmountEntry';
-import Button from '../../../components/Button';
+import AmountEntry, { buildAmountPreset } from '../../../components/AmountEntry';
 import ScreenLayout from '../../../components/ScreenLayout';
 import Tag from '../../../components/Tag';
-import { formatCents, formatWholeReais } from '../../../utils/money';
+import { formatCents } from '../../../utils/money';
 import { capitaliseText } from '../../../utils/text';
-import PaymentAlert from '../../payment/PaymentAlert';
-import PinSheet from '../../payment/PinSheet';
+import PinActionFooter from '../../payment/PinActionFooter';
 import { LIMIT_PERIODS } from './limitPeriods';
 import { useLimitChange } from './useLimitChange';
 
@@ -34,14 +32,11 @@ export default function PixLimitEditScreen({ navigation, route }) {
   });
 
   const footer = (
-    <>
-      <PaymentAlert payment={change} />
-      <Button
-        label={isIncrease ? 'Pedir aumento' : 'Salvar limite'}
-        isDisabled={change.isDisabled || enteredCents === null || error !== null}
-        onPress={change.requestPin}
-      />
-    </>
+    <PinActionFooter
+      action={change}
+      label={isIncrease ? 'Pedir aumento' : 'Salvar limite'}
+      isDisabled={enteredCents === null || error !== null}
+    />
   );
 
   return (
@@ -52,11 +47,10 @@ export default function PixLimitEditScreen({ navigation, route }) {
         caption={`Limite atual: ${formatCents(currentCents)}`}
         error={error}
         tag={<Tag {...(isIncrease ? INCREASE_TAG : REDUCTION_TAG)} />}
-        presets={PRESET_CENTS[period].map((cents) => ({ label: formatWholeReais(cents), cents }))}
+        presets={PRESET_CENTS[period].map(buildAmountPreset)}
         note={LIMIT_PERIODS[period].scope}
         onChange={setEnteredCents}
       />
-      <PinSheet {...change.pinSheetProps} />
     </ScreenLayout>
   );
 }

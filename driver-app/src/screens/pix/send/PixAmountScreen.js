@@ -8,10 +8,11 @@ import Tag from '../../../components/Tag';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLayoutMetrics } from '../../../theme/useLayoutMetrics';
 import { formatCents } from '../../../utils/money';
+import { getFundsError } from '../../payment/funds';
 import { LIMIT_PERIODS } from '../limits/limitPeriods';
 import { describeRecipient } from './recipient';
 import TransferEntry from './TransferEntry';
-import { getFundsError, getLimitError, transferSchema } from './transferRules';
+import { getLimitError, transferSchema } from './transferRules';
 
 export default function PixAmountScreen({ navigation, route }) {
   const { lookup } = route.params;

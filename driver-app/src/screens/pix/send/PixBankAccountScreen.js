@@ -46,7 +46,7 @@ export default function PixBankAccountScreen({ navigation, route }) {
     async onSubmit(values, { setErrors }) {
       if (!bank) return;
       const source = { kind: 'account', ispb: bank.ispb, ...values };
-      lookup.start(source, (error) => setErrors(error.fieldErrors ?? {}));
+      lookup.startLookup(source, (error) => setErrors(error.fieldErrors ?? {}));
     },
   });
 

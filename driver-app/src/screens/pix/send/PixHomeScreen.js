@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -7,7 +6,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { object, string } from 'yup';
 
 import ActionTiles from '../../../components/ActionTiles';
@@ -19,11 +18,11 @@ import ListPanel from '../../../components/ListPanel';
 import ScreenLayout from '../../../components/ScreenLayout';
 import SectionHeader from '../../../components/SectionHeader';
 import TextField from '../../../components/TextField';
-import { useDevice } from '../../../hooks/useDevice';
 import { usePaymentRestriction } from '../../../hooks/usePaymentRestriction';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { spacing } from '../../../theme/layout';
 import PaymentAlert from '../../payment/PaymentAlert';
+import { useLookupForm } from '../../payment/useLookupForm';
 import KeyTypeSheet from './KeyTypeSheet';
 import RecentRecipients from './RecentRecipients';
 import { buildTextSource, usePixLookup } from './usePixLookup';
@@ -44,32 +43,16 @@ const validationSchema = object({
 });
 
 export default function PixHomeScreen({ navigation }) {
-  const { clipboard } = useDevice();
   const restriction = usePaymentRestriction();
   const isRestricted = restriction !== null;
   const lookup = usePixLookup();
   const isAmbiguous = lookup.error?.code === 'ambiguous_cpf_or_phone';
-  const form = useFormik({
-    initialValues: { text: '' },
+  const { form, changeText, pasteText } = useLookupForm({
     validationSchema,
-    validateOnChange: false,
-    async onSubmit({ text }) {
-      Keyboard.dismiss();
-      lookup.start(buildTextSource(text));
-    },
+    emptyClipboardMessage: 'Nada para colar. Copie a chave ou o código primeiro.',
+    onChange: lookup.reset,
+    onSubmit: (text) => lookup.startLookup(buildTextSource(text)),
   });
-
-  function changeText(text) {
-    lookup.reset();
-    form.resetForm({ values: { text } });
-  }
-
-  async function pasteText() {
-    const text = (await clipboard.getText()).trim();
-    const errors = await form.setValues({ text }, true);
-    if (!text) form.setFieldError('text', 'Nada para colar. Copie a chave ou o código primeiro.');
-    else if (!errors.text) lookup.start(buildTextSource(text));
-  }
 
   const fieldAction = form.values.text ? (
     <IconButton icon={X} label="Apagar" onPress={() => changeText('')} />
@@ -131,7 +114,7 @@ export default function PixHomeScreen({ navigation }) {
       {isAmbiguous && (
         <KeyTypeSheet
           digits={lookup.source.key}
-          onSelect={(keyType) => lookup.start({ ...lookup.source, keyType })}
+          onSelect={(keyType) => lookup.startLookup({ ...lookup.source, keyType })}
           onClose={lookup.reset}
         />
       )}

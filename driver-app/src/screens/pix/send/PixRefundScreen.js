@@ -2,7 +2,6 @@ import { useFormik } from 'formik';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { refundPix } from '../../../api/pixTransfers';
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import QueryFallback from '../../../components/QueryFallback';
 import ScreenLayout from '../../../components/ScreenLayout';
@@ -11,11 +10,11 @@ import { useAccount } from '../../../hooks/useAccount';
 import { usePayment } from '../../../hooks/usePayment';
 import { useLayoutMetrics } from '../../../theme/useLayoutMetrics';
 import { formatCents } from '../../../utils/money';
-import PaymentAlert from '../../payment/PaymentAlert';
-import PinSheet from '../../payment/PinSheet';
+import { getFundsError } from '../../payment/funds';
+import PinActionFooter from '../../payment/PinActionFooter';
 import { useReceipt } from '../../receipt/useReceipt';
 import TransferEntry from './TransferEntry';
-import { getFundsError, transferSchema } from './transferRules';
+import { transferSchema } from './transferRules';
 
 const TITLE = 'Devolver Pix';
 
@@ -66,14 +65,12 @@ function RefundForm({ receipt }) {
       ? { label: 'Outro valor', cents: 0 }
       : { label: 'Valor total', cents: refundableCents };
   const footer = (
-    <>
-      <PaymentAlert payment={payment} />
-      <Button
-        label={`Devolver ${formatCents(amountCents)}`}
-        isDisabled={payment.isDisabled || error !== null}
-        onPress={confirmRefund}
-      />
-    </>
+    <PinActionFooter
+      action={payment}
+      label={`Devolver ${formatCents(amountCents)}`}
+      isDisabled={error !== null}
+      onPress={confirmRefund}
+    />
   );
 
   return (
@@ -85,7 +82,6 @@ function RefundForm({ receipt }) {
         tag={!isLargeText && <Tag icon={Undo2} label={maximumText} />}
         presets={[preset]}
       />
-      <PinSheet {...payment.pinSheetProps} />
     </ScreenLayout>
   );
 }

@@ -3,12 +3,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { listRecentRecipients } from '../../../api/pixTransfers';
-import AlertBanner from '../../../components/AlertBanner';
-import AppText from '../../../components/AppText';
 import FieldError from '../../../components/FieldError';
+import InlineList from '../../../components/InlineList';
 import ListItem from '../../../components/ListItem';
-import ListPanel from '../../../components/ListPanel';
-import ListSkeleton from '../../../components/ListSkeleton';
 import SectionHeader from '../../../components/SectionHeader';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { colors } from '../../../theme/colors';
@@ -18,7 +15,7 @@ import { usePixLookup } from './usePixLookup';
 
 export default function RecentRecipients({ isDisabled }) {
   const lookup = usePixLookup();
-  const { data, error, refetch } = useApiQuery({
+  const query = useApiQuery({
     queryKey: ['pixRecipients'],
     request: listRecentRecipients,
     isStoredOffline: true,
@@ -41,38 +38,23 @@ export default function RecentRecipients({ isDisabled }) {
             )
           }
           isDisabled={isDisabled || lookup.isPending}
-          onPress={() => lookup.start({ kind: 'recipient', recipientId: recipient.id })}
+          onPress={() => lookup.startLookup({ kind: 'recipient', recipientId: recipient.id })}
         />
         <FieldError message={lookupError?.title} />
       </View>
     );
   }
 
-  function renderList() {
-    if (error) {
-      return (
-        <AlertBanner
-          message="Não deu para carregar os recentes."
-          actionLabel="Tentar de novo"
-          onActionPress={refetch}
-        />
-      );
-    }
-    if (!data) return <ListSkeleton rowCount={2} />;
-    if (data.items.length === 0) {
-      return (
-        <AppText color="textSecondary">
-          Quem receber um Pix seu aparece aqui, para você enviar de novo com um toque.
-        </AppText>
-      );
-    }
-    return <ListPanel>{data.items.map(renderRecipient)}</ListPanel>;
-  }
-
   return (
     <>
       <SectionHeader title="Recentes" style={styles.heading} />
-      {renderList()}
+      <InlineList
+        query={query}
+        items={query.data?.items}
+        errorMessage="Não deu para carregar os recentes."
+        emptyMessage="Quem receber um Pix seu aparece aqui, para você enviar de novo com um toque."
+        renderItem={renderRecipient}
+      />
     </>
   );
 }

@@ -13,10 +13,6 @@ export const transferSchema = object({
   ),
 });
 
-export function getFundsError(amountCents, account) {
-  return amountCents > account?.availableCents ? 'Saldo insuficiente' : null;
-}
-
 export function getLimitError(amountCents, { period, remainingCents }) {
   if (amountCents <= remainingCents) return null;
   return `Passa do seu ${LIMIT_PERIODS[period].name}. Restam ${formatCents(remainingCents)}.`;

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { lookUpAccount, lookUpCode, lookUpKey, lookUpRecipient } from '../../../api/pixTransfers';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useDevice } from '../../../hooks/useDevice';
+import { useLookup } from '../../../hooks/useLookup';
 import { normaliseSearchText } from '../../../utils/text';
 
 const REQUESTS_BY_KIND = {
@@ -24,26 +23,16 @@ export function getTransferRouteName(lookup) {
 }
 
 /**
- * `start(source)` finds a recipient. A source is a `kind` and the fields of its request. `onFound`
+ * `useLookup` for a recipient. A source is a `kind` and the fields of its request. `onFound`
  * receives `{lookup, source}`, the parameters of the transfer screens, which open by default.
  */
 export function usePixLookup(onFound) {
   const navigation = useNavigation();
-  const { haptics } = useDevice();
-  const { mutate, reset, error, isPending, variables } = useApiMutation({
-    request: (api, { kind, ...fields }) => REQUESTS_BY_KIND[kind](api, fields),
-    onError: () => haptics.playError(),
-  });
 
-  function handleSuccess(lookup, source) {
-    if (!navigation.isFocused()) return;
+  function handleResult(lookup, source) {
     if (onFound) onFound({ lookup, source });
     else navigation.navigate(getTransferRouteName(lookup), { lookup, source });
   }
 
-  function start(source, onError) {
-    mutate(source, { onSuccess: handleSuccess, onError });
-  }
-
-  return { start, reset, error, isPending, source: variables };
+  return useLookup((api, { kind, ...fields }) => REQUESTS_BY_KIND[kind](api, fields), handleResult);
 }

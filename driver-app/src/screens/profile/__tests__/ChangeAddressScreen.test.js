@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test-support/pressButton';
 import { PROFILE } from '../../../../test-support/profileFixtures';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { NETWORK_ERROR } from '../../../../test-support/stubServer';
@@ -15,7 +16,7 @@ async function renderWithNumber(number, saveResponse = null) {
 test('saves the edited address', async () => {
   const { user, server } = await renderWithNumber(' S/N ');
 
-  await user.press(screen.getByRole('button', { name: 'Salvar' }));
+  await pressButton(user, 'Salvar');
   await screen.findByText('Endereço salvo.');
 
   expect(server.getRequests('PUT /profile/address')[0].body).toMatchObject({
@@ -27,7 +28,7 @@ test('saves the edited address', async () => {
 test('keeps the typed address when the save fails', async () => {
   const { user } = await renderWithNumber('845', NETWORK_ERROR);
 
-  await user.press(screen.getByRole('button', { name: 'Salvar' }));
+  await pressButton(user, 'Salvar');
   await screen.findByText(/Sem conexão/);
 
   expect(screen.getByLabelText('Número')).toHaveDisplayValue('845');
@@ -36,7 +37,7 @@ test('keeps the typed address when the save fails', async () => {
 test('asks before discarding changes', async () => {
   const { user } = await renderWithNumber('845');
 
-  await user.press(screen.getByRole('button', { name: 'Voltar' }));
+  await pressButton(user, 'Voltar');
 
   expect(screen.getByRole('heading', { name: 'Sair sem salvar?' })).toBeOnTheScreen();
 });

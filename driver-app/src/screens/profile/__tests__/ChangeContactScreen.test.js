@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
+import { pressButton } from '../../../../test-support/pressButton';
 import { PROFILE } from '../../../../test-support/profileFixtures';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem } from '../../../../test-support/stubServer';
@@ -16,13 +17,13 @@ async function submitPhone(phone, changeResponse = null) {
     },
   });
   await app.user.paste(screen.getByLabelText('Celular com DDD'), phone);
-  await app.user.press(screen.getByRole('button', { name: 'Receber código' }));
+  await pressButton(app.user, 'Receber código');
   return app;
 }
 
 async function confirmChange(user) {
   await user.paste(await screen.findByLabelText('Código de 6 números'), '305118');
-  await user.press(await screen.findByRole('button', { name: 'Trocar celular' }));
+  await pressButton(user, 'Trocar celular');
   await enterPin(user, '481629');
 }
 
@@ -50,7 +51,7 @@ test('returns from the code to the typed phone', async () => {
   const { user } = await submitPhone('41988776655');
   await screen.findByLabelText('Código de 6 números');
 
-  await user.press(screen.getByRole('button', { name: 'Voltar' }));
+  await pressButton(user, 'Voltar');
 
   expect(screen.getByLabelText('Celular com DDD')).toHaveDisplayValue('(41) 98877-6655');
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
+import { pressButton } from '../../../../test-support/pressButton';
 import { PROFILE } from '../../../../test-support/profileFixtures';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { NETWORK_ERROR } from '../../../../test-support/stubServer';
@@ -51,7 +52,7 @@ test('offers recovery while the PIN is locked', async () => {
     account: { isPinRecoveryRequired: true },
   });
 
-  await user.press(screen.getByRole('button', { name: 'Recuperar senha' }));
+  await pressButton(user, 'Recuperar senha');
 
   expect(getCurrentRoute().name).toBe('PinRecovery');
 });

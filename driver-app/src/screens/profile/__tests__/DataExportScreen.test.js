@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
+import { pressButton } from '../../../../test-support/pressButton';
 import { PROFILE } from '../../../../test-support/profileFixtures';
 import { renderScreen } from '../../../../test-support/renderScreen';
 
@@ -10,9 +11,9 @@ test('shares a file named for the Brasília date', async () => {
     responses: { 'POST /profile/export': driverData },
   });
 
-  await user.press(screen.getByRole('button', { name: 'Gerar arquivo' }));
+  await pressButton(user, 'Gerar arquivo');
   await enterPin(user, '481629');
-  await user.press(await screen.findByRole('button', { name: 'Salvar ou enviar' }));
+  await pressButton(user, 'Salvar ou enviar');
 
   const [{ fileName, content }] = device.controls.state.sharedItems;
   expect(fileName).toBe('trecho-meus-dados-2027-01-08.json');

@@ -1,19 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { TERMS } from '../../../../test-support/onboardingFixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { PROFILE } from '../../../../test-support/profileFixtures';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem } from '../../../../test-support/stubServer';
 
-const TERMS = {
-  version: '2027-01',
-  documents: [],
-  support: { phone: '0800 000 0163', email: 'ajuda@trecho.example' },
-};
-
 test('copies the account details', async () => {
   const { user, device } = await renderScreen('Profile', { account: { number: '10000001' } });
 
-  await user.press(screen.getByRole('button', { name: 'Copiar dados da conta' }));
+  await pressButton(user, 'Copiar dados da conta');
 
   expect(device.controls.state.clipboardText).toBe(
     'Marta Oliveira Prado\nTrecho\nAgência 0001\nConta 10000001',
@@ -31,7 +27,7 @@ test('keeps keys, card and ATMs reachable offline', async () => {
 test('shows personal data in its written form', async () => {
   const { user } = await renderScreen('Profile', { responses: { 'GET /profile': PROFILE } });
 
-  await user.press(screen.getByRole('button', { name: 'Meus dados' }));
+  await pressButton(user, 'Meus dados');
 
   for (const text of ['020.596.505-93', '14/03/1984', '(65) 99942-5847', /CEP 78700-000/]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();

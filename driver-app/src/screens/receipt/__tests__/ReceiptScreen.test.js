@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount } from '../../../../test-support/fixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import {
   buildFuelReceipt,
@@ -48,7 +49,7 @@ test('a PIX shows both parties, the time to the second, the fee and its identifi
 test('shares the receipt as an image', async () => {
   const { user, device } = await renderReceipt(buildReceipt({ createdAt: '2027-01-08T12:12:34Z' }));
 
-  await user.press(screen.getByRole('button', { name: 'Compartilhar' }));
+  await pressButton(user, 'Compartilhar');
 
   const expected = [{ fileName: 'comprovante-2027-01-08-091234.png' }];
   await waitFor(() => expect(device.controls.state.sharedItems).toEqual(expected));

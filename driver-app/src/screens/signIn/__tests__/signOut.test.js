@@ -35,13 +35,37 @@ test('wipes the token, the account and the fuel code while offline', async () =>
   expect(readStoredText(device)).not.toMatch(/test-token|Marta Prado|482915730266/);
 });
 
-test('stops push notifications while offline', async () => {
-  const { user, device } = await renderComponent(<SignOutButton />, { isOnline: false });
-  await device.push.getToken();
+describe('the push token', () => {
+  async function signOutRegisteredPhone({ isOnline }) {
+    const app = await renderComponent(<SignOutButton />, { isOnline });
+    await app.device.push.getToken();
+    await signOut(app.user);
+    return app;
+  }
 
-  await signOut(user);
+  test('is revoked at sign-out', async () => {
+    const { device } = await signOutRegisteredPhone({ isOnline: true });
 
-  expect(device.controls.state.isPushRegistered).toBe(false);
+    expect(device.controls.state.isPushRegistered).toBe(false);
+  });
+
+  test('is revoked when the connection returns after an offline sign-out', async () => {
+    const { device, setOnline } = await signOutRegisteredPhone({ isOnline: false });
+    expect(device.controls.state.isPushRegistered).toBe(true);
+
+    await setOnline(true);
+
+    expect(device.controls.state.isPushRegistered).toBe(false);
+  });
+
+  test('is revoked at the first online launch after an offline sign-out', async () => {
+    const { device, restart } = await signOutRegisteredPhone({ isOnline: false });
+    device.controls.state.isConnected = true;
+
+    await restart();
+
+    await waitFor(() => expect(device.controls.state.isPushRegistered).toBe(false));
+  });
 });
 
 test('keeps the session after a 401 that is not from the server', async () => {

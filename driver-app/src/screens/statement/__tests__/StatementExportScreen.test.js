@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { createProblem } from '../../../../test-support/stubServer';
 
@@ -10,7 +11,7 @@ function renderExport(body) {
 }
 
 async function exportFile({ user, device }) {
-  await user.press(screen.getByRole('button', { name: 'Gerar e enviar' }));
+  await pressButton(user, 'Gerar e enviar');
   await waitFor(() => expect(device.controls.state.sharedItems).toHaveLength(1));
   return device.controls.state.sharedItems[0];
 }
@@ -36,7 +37,7 @@ test('last month runs from its first to its last day', async () => {
   const app = await renderExport('<h1>Extrato</h1>');
 
   await app.user.press(screen.getByText('Últimos 30 dias'));
-  await app.user.press(screen.getByRole('button', { name: 'Mês passado' }));
+  await pressButton(app.user, 'Mês passado');
   await exportFile(app);
 
   expect(app.server.getRequests(ROUTE)[0].query).toMatchObject({
@@ -50,7 +51,7 @@ test('shows the cause of a refusal', async () => {
     responses: { [ROUTE]: createProblem(422, 'export_too_large', 'Escolha um período menor.') },
   });
 
-  await user.press(screen.getByRole('button', { name: 'Gerar e enviar' }));
+  await pressButton(user, 'Gerar e enviar');
 
   expect(await screen.findByText('Escolha um período menor.')).toBeOnTheScreen();
 });

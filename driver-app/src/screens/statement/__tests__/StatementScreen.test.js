@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTransaction } from '../../../../test-support/fixtures';
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import {
   buildReceipt,
@@ -21,11 +22,11 @@ function buildPayment(name, overrides) {
 }
 
 async function typePeriod(user, startText, endText) {
-  await user.press(screen.getByRole('button', { name: 'Buscar' }));
-  await user.press(screen.getByRole('button', { name: 'Período' }));
+  await pressButton(user, 'Buscar');
+  await pressButton(user, 'Período');
   await user.paste(screen.getAllByPlaceholderText('dd/mm/aaaa')[0], startText);
   await user.paste(screen.getByLabelText('Fim'), endText);
-  await user.press(screen.getByRole('button', { name: 'Usar estas datas' }));
+  await pressButton(user, 'Usar estas datas');
 }
 
 test('groups rows by Brasília day, under the closing balance', async () => {
@@ -107,7 +108,7 @@ test('renders under 100 of 5,000 rows', async () => {
 test('sends the typed search to the server', async () => {
   const { user, server } = await renderStatement(EMPTY_PAGE);
 
-  await user.press(screen.getByRole('button', { name: 'Buscar' }));
+  await pressButton(user, 'Buscar');
   await user.paste(screen.getByRole('searchbox'), 'R$ 180 ');
 
   await screen.findByText('Nada encontrado');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test-support/pressButton';
 import { renderScreen } from '../../../../test-support/renderScreen';
 import { buildReceipt, buildTicket } from '../../../../test-support/statementFixtures';
 import { createProblem, NO_RESPONSE } from '../../../../test-support/stubServer';
@@ -10,8 +11,6 @@ const ANSWER = {
   text: 'O banco confirmou o crédito.',
   createdAt: '2027-01-08T12:35:00Z',
 };
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function renderReport({ topic, details, response = buildTicket() }) {
   const app = await renderScreen('ReportProblem', {
@@ -43,7 +42,7 @@ describe('ReportProblem', () => {
       details: 'Frete falso',
     });
 
-    await user.press(getButton('Enviar'));
+    await pressButton(user, 'Enviar');
 
     await screen.findByText('Protocolo');
     expect(server.getRequests('POST /tickets')[0].body).toEqual({
@@ -56,7 +55,7 @@ describe('ReportProblem', () => {
     const response = buildTicket({ protocolNumber: '100042' });
     const { user } = await renderReport({ topic: 'O dinheiro não chegou', details: '', response });
 
-    await user.press(getButton('Enviar'));
+    await pressButton(user, 'Enviar');
 
     expect(await screen.findByText('100042')).toBeOnTheScreen();
   });
@@ -64,7 +63,7 @@ describe('ReportProblem', () => {
   test('"Outro problema" requires details', async () => {
     const { user } = await renderReport({ topic: 'Outro problema', details: ' ' });
 
-    await user.press(getButton('Enviar'));
+    await pressButton(user, 'Enviar');
 
     expect(await screen.findByText('Conte o que aconteceu.')).toBeOnTheScreen();
   });
@@ -73,7 +72,7 @@ describe('ReportProblem', () => {
     const response = createProblem(429, 'rate_limited', 'Muitas tentativas.');
     const { user } = await renderReport({ topic: 'Outro problema', details: 'Sumiu', response });
 
-    await user.press(getButton('Enviar'));
+    await pressButton(user, 'Enviar');
 
     await screen.findByText('Muitas tentativas.');
     expect(screen.getByLabelText('Detalhes')).toHaveDisplayValue('Sumiu');
@@ -82,7 +81,7 @@ describe('ReportProblem', () => {
   test('asks before discarding typed text', async () => {
     const { user } = await renderReport({ topic: 'Outro problema', details: 'Sumiu' });
 
-    await user.press(getButton('Voltar'));
+    await pressButton(user, 'Voltar');
 
     expect(screen.getByText('Sair sem salvar?')).toBeOnTheScreen();
   });
@@ -121,9 +120,9 @@ describe('Ticket', () => {
         buildTicket({ messages: [{ ...ANSWER, author: 'driver', text: body.message }] }),
     });
 
-    await user.press(getButton('Responder'));
+    await pressButton(user, 'Responder');
     await user.paste(screen.getByLabelText('Mensagem'), 'Ainda não caiu');
-    await user.press(getButton('Enviar'));
+    await pressButton(user, 'Enviar');
 
     expect(await screen.findByText('Ainda não caiu')).toBeOnTheScreen();
   });

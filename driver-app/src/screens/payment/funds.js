@@ -1,0 +1,3 @@
+export function getFundsError(amountCents, account) {
+  return amountCents > account?.availableCents ? 'Saldo insuficiente' : null;
+}
