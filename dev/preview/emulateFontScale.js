@@ -11,12 +11,20 @@ function findTextVariant(element) {
   );
 }
 
+/** React Native Web drops `allowFontScaling`, so only the fibers above `element` have it. */
+function isScalingAllowed(element) {
+  const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
+  for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+    if (fiber.memoizedProps?.allowFontScaling === false) return false;
+  }
+  return true;
+}
+
 function scaleNewTexts(fontScale) {
   for (const element of document.querySelectorAll(OUTERMOST_TEXT_SELECTOR)) {
     element.dataset.fontScaled = '';
-    // Text that matches no variant, such as an amount or the wordmark, sets its own size.
     const [variant, style] = findTextVariant(element) ?? [];
-    if (!variant) continue;
+    if (!variant || !isScalingAllowed(element)) continue;
     const scale = Math.min(fontScale, getMaxFontScale(variant));
     element.style.fontSize = `${style.fontSize * scale}px`;
     if (style.lineHeight) element.style.lineHeight = `${style.lineHeight * scale}px`;

@@ -1,15 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Snowflake from 'lucide-react-native/icons/snowflake';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import AppText from '../../components/AppText';
 import Logo from '../../components/Logo';
 import Tag from '../../components/Tag';
 import { colors, gradients } from '../../theme/colors';
 import { radii, shadows, spacing } from '../../theme/layout';
 import { InverseSurfaceContext } from '../../theme/surface';
-import { fontFamilies } from '../../theme/typography';
 import { CARD_KIND_LABELS } from './cardKinds';
 
 const ASPECT_RATIO = 350 / 216;
@@ -78,12 +78,12 @@ export default function CardFace({ card: { kind, status, last4, holderName } }) 
           {isFrozen && <Tag tone="info" icon={Snowflake} label="Bloqueado" />}
           {!isFrozen && kind === 'physical' && <ContactChip />}
           <View style={styles.holder}>
-            <Text allowFontScaling={false} style={styles.number}>
+            <AppText variant="codeMedium" allowFontScaling={false}>
               •••• {last4 ?? '••••'}
-            </Text>
-            <Text allowFontScaling={false} numberOfLines={1} style={styles.name}>
+            </AppText>
+            <AppText variant="label" allowFontScaling={false} numberOfLines={1}>
               {holderName}
-            </Text>
+            </AppText>
           </View>
         </InverseSurfaceContext>
       </LinearGradient>
@@ -112,16 +112,4 @@ const styles = StyleSheet.create({
   chip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // Keeps a long name off the road.
   holder: { maxWidth: '60%', gap: spacing.xs },
-  number: {
-    fontFamily: fontFamilies.mono,
-    fontSize: 20,
-    lineHeight: 24,
-    color: colors.textOnInverse,
-  },
-  name: {
-    fontFamily: fontFamilies.bold,
-    fontSize: 13,
-    letterSpacing: 0.6,
-    color: colors.textOnInverseSecondary,
-  },
 });

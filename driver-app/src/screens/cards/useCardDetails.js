@@ -10,7 +10,8 @@ export const DETAILS_TIMEOUT_MS = 60_000;
 
 /**
  * `reveal` is a `usePinAction` that sets `details`. They exist only in this state, never in a cache,
- * and are dropped after `DETAILS_TIMEOUT_MS` or when the screen or the app leaves the foreground.
+ * and are dropped after `DETAILS_TIMEOUT_MS` or when the screen loses focus. They outlast a switch
+ * to another app, where the driver types them.
  */
 export function useCardDetails(cardId) {
   const device = useDevice();
@@ -20,18 +21,21 @@ export function useCardDetails(cardId) {
   const reveal = usePinAction({
     description: 'Para ver os dados do cartão',
     request: (api, { pin }) => revealCardDetails(api, { cardId, pin }),
-    onSuccess: setDetails,
+    onSuccess: (response) => setDetails({ ...response, revealedAt: Date.now() }),
   });
 
-  if (details && !(isForeground && isFocused)) {
+  if (details && !isFocused) {
     setDetails(null);
   }
 
+  // Timers stop in the background, so each return to the foreground reads the clock.
   useEffect(() => {
-    if (!details) return undefined;
-    const timer = setTimeout(() => setDetails(null), DETAILS_TIMEOUT_MS);
+    if (!details || !isForeground) return undefined;
+    // The absolute value keeps a clock that was set back from extending the timeout.
+    const elapsedMs = Math.abs(Date.now() - details.revealedAt);
+    const timer = setTimeout(() => setDetails(null), Math.max(0, DETAILS_TIMEOUT_MS - elapsedMs));
     return () => clearTimeout(timer);
-  }, [details]);
+  }, [details, isForeground]);
 
   // Blocking is asynchronous, so it starts with the PIN sheet, before the details are drawn.
   const isCaptureBlocked = reveal.pinSheetProps.isVisible || details !== null;

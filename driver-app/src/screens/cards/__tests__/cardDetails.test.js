@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCardOverview } from '../../../../test-support/cardFixtures';
 import { enterPin } from '../../../../test-support/enterPin';
@@ -10,7 +10,10 @@ import { createProblem } from '../../../../test-support/stubServer';
 const DETAILS = { number: '9999310577264821', expiry: '01/32', securityCode: '739' };
 const DISPLAYED_NUMBER = '9999 3105 7726 4821';
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.spyOn(Date, 'now').mockRestore();
+});
 
 async function requestDetails(response) {
   const app = await renderScreen('Card', {
@@ -58,13 +61,28 @@ test('hides the details after 60 seconds', async () => {
   expect(screen.queryByText(DISPLAYED_NUMBER)).not.toBeOnTheScreen();
 });
 
-test('hides the details when the app goes to the background', async () => {
+async function returnFromBackground({ controls }, elapsedSeconds) {
+  await act(() => controls.setForeground(false));
+  const returnTime = Date.now() + elapsedSeconds * 1000;
+  jest.spyOn(Date, 'now').mockReturnValue(returnTime);
+  await act(() => controls.setForeground(true));
+}
+
+test('the number can still be copied after 20 seconds in another app', async () => {
+  const { device, user } = await revealDetails();
+
+  await returnFromBackground(device, 20);
+  await pressButton(user, 'Copiar número');
+
+  expect(screen.getByText(DISPLAYED_NUMBER)).toBeOnTheScreen();
+});
+
+test('hides the details after 60 seconds in another app', async () => {
   const { device } = await revealDetails();
 
-  await act(() => device.controls.setForeground(false));
-  await act(() => device.controls.setForeground(true));
+  await returnFromBackground(device, 60);
 
-  expect(screen.queryByText(DISPLAYED_NUMBER)).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(DISPLAYED_NUMBER)).not.toBeOnTheScreen());
 });
 
 test('hides the details when another screen opens', async () => {
