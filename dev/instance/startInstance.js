@@ -52,7 +52,7 @@ export async function startInstance({
     return createServerProcess(binaryPath, { ...environment, ...overrides }, logDescriptor);
   });
 
-  async function stop() {
+  async function stopInstance() {
     await Promise.all(servers.map((server) => server.stop()));
     await sandbox.stop();
   }
@@ -61,7 +61,7 @@ export async function startInstance({
     await runServerCommand(['migrate']);
     for (const server of servers) await server.start();
   } catch (error) {
-    await stop();
+    await stopInstance();
     throw error;
   }
 
@@ -75,6 +75,6 @@ export async function startInstance({
     control: createControlClient(sandbox.url),
     createClient: (token) => createBearerClient(apiUrls[0], token),
     runServerCommand,
-    stop,
+    stop: stopInstance,
   };
 }
