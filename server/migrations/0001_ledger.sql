@@ -40,9 +40,16 @@ CREATE TABLE transactions (
     description text NOT NULL,
     end_to_end_id text COLLATE "C",
     original_transaction_id uuid REFERENCES transactions,
+    -- The type's label and the counterparty's name, without case, accents or punctuation.
+    search_text text COLLATE "C" NOT NULL DEFAULT '',
     created_at timestamptz NOT NULL
 );
-CREATE INDEX transactions_by_account ON transactions (account_id, created_at, id);
+-- Every statement filter reads this one index and no table row, so a search adds no index to the
+-- path of a payment.
+CREATE INDEX transactions_by_account ON transactions (account_id, created_at, id)
+    INCLUDE (amount_cents, transaction_type, direction, search_text);
+-- Rows arrive in time order, so a block range index finds a period at almost no cost to a payment.
+CREATE INDEX transactions_by_time ON transactions USING brin (created_at) WITH (autosummarize = on);
 -- A PIX between two Trecho accounts has one row in each direction.
 CREATE UNIQUE INDEX transactions_by_end_to_end_id ON transactions (end_to_end_id, direction)
     WHERE end_to_end_id IS NOT NULL;

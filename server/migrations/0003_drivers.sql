@@ -46,12 +46,14 @@ CREATE TABLE sessions (
     end_reason session_end_reason,
     created_at timestamptz NOT NULL,
     last_used_at timestamptz NOT NULL,
-    -- Set once this session has been exchanged for a full one, and serves only a retry.
+    -- True once this session has been exchanged for a full one, and serves only a retry.
+    is_exchanged boolean NOT NULL DEFAULT false,
+    -- NULL when only the idle timeout applies.
     expires_at timestamptz,
     CHECK (access <> 'full' OR account_id IS NOT NULL)
 );
 CREATE INDEX sessions_by_account ON sessions (account_id) WHERE end_reason IS NULL;
-CREATE INDEX sessions_without_account ON sessions (last_used_at) WHERE account_id IS NULL;
+CREATE INDEX sessions_by_last_use ON sessions (last_used_at);
 
 -- The contacts that a session has proved with a verification code.
 CREATE TABLE session_contacts (

@@ -32,5 +32,5 @@ CREATE TABLE push_registrations (
     device_token text COLLATE "C" PRIMARY KEY,
     platform push_platform NOT NULL,
     account_id uuid NOT NULL UNIQUE REFERENCES accounts,
-    session_id uuid NOT NULL UNIQUE REFERENCES sessions
+    session_id uuid NOT NULL UNIQUE REFERENCES sessions ON DELETE CASCADE
 );

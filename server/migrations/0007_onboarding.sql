@@ -32,7 +32,8 @@ CREATE TYPE identity_flag AS ENUM (
 CREATE TABLE identity_reviews (
     id uuid PRIMARY KEY,
     account_id uuid NOT NULL REFERENCES accounts,
-    session_id uuid NOT NULL REFERENCES sessions,
+    -- Not a foreign key, because a review is kept after its session is deleted.
+    session_id uuid NOT NULL,
     kind review_kind NOT NULL,
     status review_status NOT NULL DEFAULT 'pending',
     selfie_id uuid NOT NULL,

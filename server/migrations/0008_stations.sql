@@ -1,5 +1,4 @@
 CREATE EXTENSION IF NOT EXISTS cube;
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 -- A point on the unit sphere. The chord between two points grows with their great-circle distance,
 -- so a nearest-neighbour index scan returns the exact order.

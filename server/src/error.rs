@@ -8,6 +8,7 @@ use utoipa::ToSchema;
 
 use crate::domain::cents::Cents;
 use crate::domain::formats::error::FormatError;
+use crate::domain::fuel::location::InvalidField;
 
 pub type Result<T, E = AppError> = std::result::Result<T, E>;
 
@@ -117,6 +118,11 @@ pub fn is_constraint_violation(error: &sqlx::Error, constraint_name: &str) -> bo
     error.as_database_error().and_then(|error| error.constraint()) == Some(constraint_name)
 }
 
+/// Returns `refusal` if `error` is a violation of `constraint_name`, and otherwise the fault.
+pub fn convert_violation(error: sqlx::Error, constraint_name: &str, refusal: Problem) -> AppError {
+    if is_constraint_violation(&error, constraint_name) { refusal.into() } else { error.into() }
+}
+
 pub fn has_sql_state(error: &sqlx::Error, sql_state: &str) -> bool {
     error.as_database_error().and_then(|error| error.code()).is_some_and(|code| code == sql_state)
 }
@@ -149,6 +155,12 @@ impl<T, E: FormatError> OrInvalidField<T> for Result<T, E> {
 impl From<Problem> for AppError {
     fn from(problem: Problem) -> Self {
         Self::Refusal(Box::new(problem))
+    }
+}
+
+impl From<InvalidField> for AppError {
+    fn from(error: InvalidField) -> Self {
+        Problem::from_invalid_field(error.field, error.message).into()
     }
 }
 

@@ -5,7 +5,8 @@ use uuid::Uuid;
 
 use crate::domain::account::{AccountStatus, KycStatus};
 use crate::domain::cents::Cents;
-use crate::domain::fuel::period::Period;
+use crate::domain::period::Period;
+use crate::domain::pin_lock::PinLock;
 
 pub struct AccountSummary {
     pub name: String,
@@ -20,6 +21,17 @@ pub struct AccountSummary {
     pub has_unread_notifications: bool,
     pub month_cashback_cents: Cents,
     pub open_fuel_reservation_id: Option<Uuid>,
+}
+
+impl AccountSummary {
+    /// Returns the lockout state, without the count of failures since the last lockout.
+    pub fn get_pin_lock(&self) -> PinLock {
+        PinLock {
+            lockout_count: self.lockout_count,
+            locked_until: self.locked_until.map(Timestamp::from),
+            ..PinLock::default()
+        }
+    }
 }
 
 pub async fn get_account_summary(

@@ -25,3 +25,5 @@ pub mod webhook_decisions;
 
 /// The number of due rows that a job takes at a time.
 const BATCH_SIZE: i64 = 50;
+/// The number of expired rows that a job deletes at a time.
+const DELETION_BATCH_SIZE: i64 = 1_000;

@@ -3,7 +3,7 @@ use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::BATCH_SIZE;
+use super::DELETION_BATCH_SIZE;
 use crate::domain::session::{SessionAccess, SessionEndReason, SessionScope};
 
 #[derive(Debug)]
@@ -13,6 +13,7 @@ pub struct Session {
     pub access: SessionAccess,
     pub end_reason: Option<SessionEndReason>,
     pub last_used_at: Timestamp,
+    pub is_exchanged: bool,
     pub expires_at: Option<jiff_sqlx::Timestamp>,
 }
 
@@ -40,7 +41,7 @@ pub async fn find_session(
 ) -> sqlx::Result<Option<Session>> {
     sqlx::query_as!(
         Session,
-        "SELECT id, account_id, access, end_reason, last_used_at, expires_at
+        "SELECT id, account_id, access, end_reason, last_used_at, is_exchanged, expires_at
          FROM sessions WHERE id = $1",
         session_id
     )
@@ -92,14 +93,39 @@ pub async fn lock_session(
     .await
 }
 
-/// Keeps an earlier expiry.
 pub async fn set_expiry(
     connection: &mut PgConnection,
     session_id: Uuid,
     expires_at: Timestamp,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE sessions SET expires_at = LEAST(expires_at, $2) WHERE id = $1",
+        "UPDATE sessions SET expires_at = $2 WHERE id = $1",
+        session_id,
+        expires_at.to_sqlx()
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// An exchanged session keeps its expiry.
+pub async fn clear_expiry(connection: &mut PgConnection, session_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE sessions SET expires_at = NULL WHERE id = $1 AND NOT is_exchanged",
+        session_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn mark_exchanged(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    expires_at: Timestamp,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE sessions SET is_exchanged = true, expires_at = $2 WHERE id = $1",
         session_id,
         expires_at.to_sqlx()
     )
@@ -134,21 +160,21 @@ pub async fn end_sessions(
     .await
 }
 
-/// Deletes one batch of the sessions that never opened an account, with their contacts.
-pub async fn delete_abandoned_sessions(
+/// Deletes one batch of sessions, with their verified contacts and push registrations.
+pub async fn delete_idle_sessions(
     connection: &mut PgConnection,
     last_used_before: Timestamp,
-) -> sqlx::Result<u64> {
+) -> sqlx::Result<usize> {
     let result = sqlx::query!(
-        "DELETE FROM sessions WHERE id IN (
-             SELECT id FROM sessions WHERE account_id IS NULL AND last_used_at < $1
-             LIMIT $2 FOR UPDATE SKIP LOCKED)",
+        "DELETE FROM sessions WHERE id = ANY (ARRAY(
+             SELECT id FROM sessions WHERE last_used_at < $1 ORDER BY last_used_at LIMIT $2
+             FOR UPDATE SKIP LOCKED))",
         last_used_before.to_sqlx(),
-        BATCH_SIZE,
+        DELETION_BATCH_SIZE,
     )
     .execute(connection)
     .await?;
-    Ok(result.rows_affected())
+    Ok(result.rows_affected() as usize)
 }
 
 pub async fn insert_verified_contact(
@@ -179,6 +205,8 @@ pub async fn list_verified_contacts(
     .await
 }
 
+/// Returns whether the normalised `contact` belongs to the session's account, or the session has
+/// proved it with a code.
 pub async fn is_contact_verified(
     connection: &mut PgConnection,
     session_id: Uuid,

@@ -6,6 +6,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::formats::person_name::mask_name;
+use super::formats::text::has_only_digits;
 
 pub const HOLD_DURATION: SignedDuration = SignedDuration::from_hours(7 * 24);
 /// The name field of ISO/IEC 7813.
@@ -117,7 +118,7 @@ pub enum DeclineReason {
 
 /// Both a card PIN and the last digits of a card number have this form.
 pub fn is_four_digits(text: &str) -> bool {
-    text.len() == 4 && text.bytes().all(|byte| byte.is_ascii_digit())
+    text.len() == 4 && has_only_digits(text)
 }
 
 /// Returns `name` as a card prints it: `Marta de Oliveira Prado` is `MARTA O PRADO`.
@@ -125,11 +126,11 @@ pub fn format_holder_name(name: &str) -> String {
     let name = deunicode(name).to_ascii_uppercase();
     let (given_names, surname) = name.rsplit_once(' ').unwrap_or((&name, ""));
     let abbreviated_names = mask_name(given_names).replace('.', "");
-    let mut words: Vec<_> = abbreviated_names.split(' ').chain([surname]).collect();
-    while words.len() > 2 && words.join(" ").len() > MAX_HOLDER_NAME_LENGTH {
-        words.remove(words.len() - 2);
+    let mut name_parts: Vec<_> = abbreviated_names.split(' ').chain([surname]).collect();
+    while name_parts.len() > 2 && name_parts.join(" ").len() > MAX_HOLDER_NAME_LENGTH {
+        name_parts.remove(name_parts.len() - 2);
     }
-    format!("{:.MAX_HOLDER_NAME_LENGTH$}", words.join(" ")).trim().to_owned()
+    format!("{:.MAX_HOLDER_NAME_LENGTH$}", name_parts.join(" ")).trim().to_owned()
 }
 
 #[cfg(test)]

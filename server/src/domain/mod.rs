@@ -9,6 +9,7 @@ pub mod fuel;
 pub mod imports;
 pub mod ledger;
 pub mod onboarding;
+pub mod period;
 pub mod pin_lock;
 pub mod pix;
 pub mod session;

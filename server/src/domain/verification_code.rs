@@ -1,4 +1,4 @@
-//! The limits on sending and guessing verification codes. Each history covers the last
+//! Verification codes, and the limits on sending and guessing them. Each history covers the last
 //! `LIMIT_WINDOW` and is ordered newest first.
 
 use jiff::{SignedDuration, Timestamp};
@@ -21,6 +21,15 @@ pub struct CodeFailure {
     pub is_same_requester: bool,
     pub is_lockout: bool,
     pub created_at: Timestamp,
+}
+
+pub fn generate_code() -> String {
+    format!("{:06}", rand::random_range(0..1_000_000))
+}
+
+/// Returns the digits of a typed or pasted code.
+pub fn normalise_code(input: &str) -> String {
+    input.chars().filter(char::is_ascii_digit).collect()
 }
 
 /// Returns the earliest time of the next code. `codes` went to the contact, or were requested by

@@ -47,7 +47,7 @@ pub(super) async fn fetch_json<T: DeserializeOwned>(request: RequestBuilder) -> 
 }
 
 /// Like `fetch_json`, with `None` for a 404.
-pub async fn fetch_optional_json<T: DeserializeOwned>(
+pub(super) async fn fetch_optional_json<T: DeserializeOwned>(
     request: RequestBuilder,
 ) -> Result<Option<T>> {
     match request.send().await.and_then(Response::error_for_status) {

@@ -3,13 +3,14 @@ use std::time::Duration;
 use anyhow::Context;
 use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
+use lettre::transport::smtp;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use secrecy::ExposeSecret;
 
 use super::client::GATEWAY_UNAVAILABLE;
 use crate::config::Config;
 use crate::domain::formats::email::Email;
-use crate::error::{Problem, Result};
+use crate::error::{AppError, Problem, Result};
 
 const SMTP_TIMEOUT: Duration = Duration::from_secs(8);
 
@@ -43,10 +44,19 @@ impl Mailer {
             .header(ContentType::TEXT_PLAIN)
             .body(text)
             .context("cannot build the e-mail message")?;
-        if let Err(error) = self.transport.send(message).await {
-            tracing::warn!(%error, "SMTP delivery failed");
-            return Err(GATEWAY_UNAVAILABLE.with_detail("SMTP delivery failed").into());
-        }
-        Ok(())
+        self.transport.send(message).await.map(drop).map_err(report_failure)
     }
+}
+
+fn report_failure(error: smtp::Error) -> AppError {
+    match error.status() {
+        // The text of a reply quotes the recipient's address.
+        Some(status) => tracing::warn!(%status, "SMTP delivery failed"),
+        None => tracing::warn!(%error, "SMTP delivery failed"),
+    }
+    let problem = GATEWAY_UNAVAILABLE.with_detail("SMTP delivery failed");
+    if error.is_permanent() {
+        return problem.with_title("Não conseguimos enviar o e-mail. Confira o endereço.").into();
+    }
+    problem.into()
 }

@@ -4,11 +4,14 @@ use uuid::Uuid;
 
 use crate::domain::staff::StaffRole;
 use crate::error::{AppError, Refusal, Result};
+use crate::schemas::staff::members::StaffMember;
 use crate::services::staff::session::StaffSession;
 use crate::state::AppState;
 
 const ADMIN_REQUIRED: Refusal =
     Refusal::new(403, "admin_required", "Só administradores podem fazer isso.");
+const PASSWORD_CHANGE_REQUIRED: Refusal =
+    Refusal::new(403, "password_change_required", "Troque a senha temporária para continuar.");
 
 impl FromRequestParts<AppState> for StaffSession {
     type Rejection = AppError;
@@ -19,7 +22,19 @@ impl FromRequestParts<AppState> for StaffSession {
     }
 }
 
-/// A signed-in staff member. The request restarts the idle timeout.
+/// Any signed-in member, including one who has yet to replace a temporary password.
+impl FromRequestParts<AppState> for StaffMember {
+    type Rejection = AppError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self> {
+        let session = StaffSession::from_request_parts(parts, state).await?;
+        let member = session.authenticate_member(state).await?;
+        session.restart_idle_timeout();
+        Ok(member)
+    }
+}
+
+/// A signed-in staff member with no temporary password. The request restarts the idle timeout.
 #[derive(Clone, Copy)]
 pub struct Staff {
     pub id: Uuid,
@@ -45,6 +60,10 @@ impl FromRequestParts<AppState> for PollingStaff {
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self> {
         let session = StaffSession::from_request_parts(parts, state).await?;
         let member = session.authenticate_member(state).await?;
+        if member.has_temporary_password {
+            let detail = "the member has not passed PUT /staff/me/password";
+            return Err(PASSWORD_CHANGE_REQUIRED.with_detail(detail).into());
+        }
         Ok(Self(Staff { id: member.id, role: member.role }))
     }
 }

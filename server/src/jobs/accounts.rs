@@ -2,7 +2,7 @@ use super::Job;
 use crate::services::accounts::identity_checks::retry_identity_checks;
 use crate::services::accounts::push::push_pending_notifications;
 use crate::services::accounts::verification_codes::delete_expired_codes;
-use crate::services::sessions::delete_abandoned_sessions;
+use crate::services::sessions::delete_idle_sessions;
 
 pub const JOBS: &[Job] = &[
     Job {
@@ -14,8 +14,5 @@ pub const JOBS: &[Job] = &[
         run_batch: |state| Box::pin(retry_identity_checks(state)),
     },
     Job { name: "delete_expired_codes", run_batch: |state| Box::pin(delete_expired_codes(state)) },
-    Job {
-        name: "delete_abandoned_sessions",
-        run_batch: |state| Box::pin(delete_abandoned_sessions(state)),
-    },
+    Job { name: "delete_idle_sessions", run_batch: |state| Box::pin(delete_idle_sessions(state)) },
 ];

@@ -5,6 +5,7 @@ pub mod adjustments;
 pub mod audit;
 pub mod bills;
 pub mod cards;
+pub mod field_errors;
 pub mod fuel;
 pub mod home;
 pub mod imports;

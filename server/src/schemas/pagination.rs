@@ -56,6 +56,11 @@ impl Cursor {
         Self { created_at, id }
     }
 
+    /// Returns the position that precedes every row created at `instant`.
+    pub fn from_instant(instant: jiff::Timestamp) -> Self {
+        Self::new(instant.to_sqlx(), Uuid::nil())
+    }
+
     fn from_bytes(bytes: &[u8]) -> Option<Self> {
         let (microseconds, id) = bytes.split_first_chunk()?;
         let microseconds = u64::from_be_bytes(*microseconds).try_into().ok()?;

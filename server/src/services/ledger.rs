@@ -21,7 +21,7 @@ use crate::events::EventKind;
 use crate::schemas::tickets::{NewTicket, TicketKind};
 use crate::schemas::transaction::{Counterparty, Transaction};
 
-const ACCOUNT_NOT_ACTIVE: Refusal =
+pub const ACCOUNT_NOT_ACTIVE: Refusal =
     Refusal::new(403, "account_not_active", "Sua conta ainda não foi liberada.");
 const INSUFFICIENT_FUNDS: Refusal = Refusal::new(422, "insufficient_funds", "Saldo insuficiente");
 

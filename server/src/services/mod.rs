@@ -1,4 +1,4 @@
-//! Operations that change state.
+//! Operations, a module for each feature.
 
 pub mod accounts;
 pub mod adjustments;

@@ -66,11 +66,12 @@ pub async fn end_sessions(
     Ok(())
 }
 
-/// Erases the contacts of people who verified a code and never opened an account.
-pub async fn delete_abandoned_sessions(state: &AppState) -> Result<usize> {
+/// Deletes the sessions past the idle timeout. That also stops pushes to their phones, and erases
+/// the contacts of people who verified a code and never opened an account.
+pub async fn delete_idle_sessions(state: &AppState) -> Result<usize> {
     let mut connection = state.pool.acquire().await?;
     let last_used_before = state.clock.now() - IDLE_TIMEOUT;
-    Ok(db::sessions::delete_abandoned_sessions(&mut connection, last_used_before).await? as usize)
+    Ok(db::sessions::delete_idle_sessions(&mut connection, last_used_before).await?)
 }
 
 async fn get_valid_session(

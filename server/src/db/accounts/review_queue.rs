@@ -1,5 +1,4 @@
 use jiff::Timestamp;
-use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -12,7 +11,7 @@ pub async fn list_pending_reviews(
     account_id: Option<Uuid>,
     cursor: Option<Cursor>,
 ) -> sqlx::Result<Page<IdentityReviewSummary>> {
-    let cursor = cursor.unwrap_or(Cursor::new(Timestamp::UNIX_EPOCH.to_sqlx(), Uuid::nil()));
+    let cursor = cursor.unwrap_or(Cursor::from_instant(Timestamp::UNIX_EPOCH));
     let rows = sqlx::query_as!(
         IdentityReviewSummary,
         r#"SELECT id, account_id, kind AS "kind: _", name, flags AS "flags: _", created_at

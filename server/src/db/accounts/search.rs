@@ -51,9 +51,9 @@ pub async fn search_account_ids(
     .await
 }
 
-/// Returns `%marta%prado%` for `Marta Prado`. Normalised words hold no `LIKE` wildcard.
+/// Returns `%marta%prado%` for `Marta Prado`. Normalised terms hold no `LIKE` wildcard.
 fn build_name_pattern(query: &str) -> Option<String> {
-    let words: Vec<_> =
-        query.split(' ').map(normalise_search_text).filter(|word| !word.is_empty()).collect();
-    (!words.is_empty()).then(|| format!("%{}%", words.join("%")))
+    let terms: Vec<_> =
+        query.split(' ').map(normalise_search_text).filter(|term| !term.is_empty()).collect();
+    (!terms.is_empty()).then(|| format!("%{}%", terms.join("%")))
 }

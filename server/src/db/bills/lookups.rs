@@ -4,9 +4,8 @@ use sqlx::PgConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
 
+use crate::db::DELETION_BATCH_SIZE;
 use crate::schemas::bills::BillTerms;
-
-const DELETION_BATCH_SIZE: i64 = 1_000;
 
 pub async fn insert_lookup(
     connection: &mut PgConnection,

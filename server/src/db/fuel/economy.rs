@@ -7,8 +7,8 @@ use uuid::Uuid;
 
 use super::unzip_periods;
 use crate::domain::cents::Cents;
-use crate::domain::fuel::period::Period;
 use crate::domain::fuel::volume::Millilitres;
+use crate::domain::period::Period;
 use crate::schemas::fuel::economy::DieselOrder;
 
 /// About ten fill-ups a day for a year.

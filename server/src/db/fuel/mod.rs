@@ -14,7 +14,7 @@ pub mod trucks;
 
 use jiff_sqlx::{Timestamp, ToSqlx};
 
-use crate::domain::fuel::period::Period;
+use crate::domain::period::Period;
 
 /// Returns the start times and the end times of `periods`, as arrays for `unnest`.
 fn unzip_periods(periods: &[Period]) -> (Vec<Timestamp>, Vec<Timestamp>) {

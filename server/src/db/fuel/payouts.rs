@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use super::unzip_periods;
 use crate::domain::cents::Cents;
-use crate::domain::fuel::period::Period;
+use crate::domain::period::Period;
 use crate::schemas::fuel::payouts::{StationDailyTotal, StationPayout};
 use crate::schemas::pagination::{Cursor, PAGE_QUERY_LIMIT, Page};
 

@@ -1,7 +1,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::domain::account::{BRANCH, INSTITUTION_NAME};
+use crate::domain::account::{BRANCH, INSTITUTION_NAME, KycStatus};
 use crate::domain::formats::cpf::Cpf;
 use crate::domain::formats::end_to_end_id::Ispb;
 use crate::schemas::pix::destination::{BankAccount, BankAccountType};
@@ -10,6 +10,7 @@ use crate::schemas::pix::destination::{BankAccount, BankAccountType};
 pub struct Holder {
     pub account_id: Uuid,
     pub account_number: i64,
+    pub kyc_status: KycStatus,
     pub name: String,
     pub cpf: Cpf,
     pub phone: String,
@@ -35,7 +36,7 @@ pub async fn get_holder(connection: &mut PgConnection, account_id: Uuid) -> sqlx
     sqlx::query_as!(
         Holder,
         r#"SELECT account_id, number AS account_number, name, cpf AS "cpf: Cpf", phone, email,
-                  address ->> 'city' AS "city!"
+                  address ->> 'city' AS "city!", kyc_status
            FROM drivers JOIN accounts ON accounts.id = account_id WHERE account_id = $1"#,
         account_id,
     )

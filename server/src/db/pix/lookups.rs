@@ -4,10 +4,9 @@ use sqlx::PgConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
 
+use crate::db::DELETION_BATCH_SIZE;
 use crate::domain::formats::end_to_end_id::EndToEndId;
 use crate::schemas::pix::destination::Destination;
-
-const DELETION_BATCH_SIZE: i64 = 1_000;
 
 pub struct ClaimedLookup {
     pub destination: Json<Destination>,

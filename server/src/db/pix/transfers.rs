@@ -4,7 +4,7 @@ use sqlx::PgConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use crate::domain::pix::tax_id::is_individual;
+use crate::domain::formats::tax_id::is_individual;
 use crate::schemas::pix::destination::Destination;
 use crate::schemas::pix::lookups::{PixRecentPayment, PixRecentRecipient};
 use crate::schemas::transaction::Transaction;

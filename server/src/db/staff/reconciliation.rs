@@ -1,7 +1,7 @@
 use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 
-use crate::domain::fuel::period::Period;
+use crate::domain::period::Period;
 use crate::schemas::staff::reconciliation::{DailyActivity, ObligationTotals, SystemAccountTotal};
 
 /// Sums every posting, since a system account has no balance row.

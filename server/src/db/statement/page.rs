@@ -27,15 +27,15 @@ pub async fn list_transactions(
     // An index scan starts from one upper bound and only filters by a second.
     let upper_bound = cursor
         .filter(|cursor| cursor.created_at.to_jiff() < period.end)
-        .unwrap_or(Cursor::new(period.end.to_sqlx(), Uuid::nil()));
+        .unwrap_or(Cursor::from_instant(period.end));
     let (direction, transaction_type) = match filter {
         StatementFilter::All => (None, None),
         StatementFilter::In => (Some(Direction::In), None),
         StatementFilter::Out => (Some(Direction::Out), None),
         StatementFilter::Cashback => (None, Some(TransactionType::Cashback)),
     };
-    let words = search.iter().flat_map(|search| &search.words);
-    let patterns: Vec<String> = words.map(|word| format!("%{word}%")).collect();
+    let terms = search.iter().flat_map(|search| &search.terms);
+    let patterns: Vec<String> = terms.map(|term| format!("%{term}%")).collect();
     let amounts = search.as_ref().and_then(|search| search.amounts.as_ref());
 
     // The subquery names only columns of transactions_by_account, so it is an index-only scan.

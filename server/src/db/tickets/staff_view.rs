@@ -1,5 +1,4 @@
 use jiff::Timestamp;
-use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -61,7 +60,7 @@ pub async fn list_tickets(
     cursor: Option<Cursor>,
 ) -> sqlx::Result<Page<StaffTicketSummary>> {
     let rows = if filter.status == Some(TicketStatus::Open) {
-        let cursor = cursor.unwrap_or(Cursor::new(Timestamp::UNIX_EPOCH.to_sqlx(), Uuid::nil()));
+        let cursor = cursor.unwrap_or(Cursor::from_instant(Timestamp::UNIX_EPOCH));
         select_ticket_page!("(created_at, id) > ($5, $6) ORDER BY created_at, id", filter, cursor)
             .fetch_all(connection)
             .await?

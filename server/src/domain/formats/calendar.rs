@@ -5,8 +5,8 @@ use jiff::{Timestamp, ToSpan};
 
 use crate::domain::time::{get_brasilia_instant, to_brasilia_time};
 
-pub const NIGHT_START_HOUR: i8 = 20;
-pub const NIGHT_END_HOUR: i8 = 6;
+const NIGHT_START_HOUR: i8 = 20;
+const NIGHT_END_HOUR: i8 = 6;
 
 /// Carnival Monday and Tuesday, Good Friday and Corpus Christi, in days from Easter Sunday.
 const EASTER_HOLIDAY_OFFSETS: [i32; 4] = [-48, -47, -2, 60];
@@ -33,18 +33,14 @@ pub fn get_execution_date(day: Date) -> Date {
 
 /// Whether `instant` is from 20:00:00 through 05:59:59 in Brasília.
 pub fn is_night_period(instant: Timestamp) -> bool {
-    get_night_period_start(instant).is_some()
+    get_night_period_start(instant) <= instant
 }
 
-/// Returns the start of the night period that contains `instant`, or `None` during the day.
-pub fn get_night_period_start(instant: Timestamp) -> Option<Timestamp> {
+/// Returns the start of the night period that contains `instant`, or of the next one during the day.
+pub fn get_night_period_start(instant: Timestamp) -> Timestamp {
     let local_time = to_brasilia_time(instant);
-    let start_date = match local_time.hour() {
-        NIGHT_START_HOUR.. => local_time.date(),
-        ..NIGHT_END_HOUR => local_time.date().yesterday().ok()?,
-        _ => return None,
-    };
-    Some(get_brasilia_instant(start_date, NIGHT_START_HOUR))
+    let elapsed_days = i32::from(local_time.hour() < NIGHT_END_HOUR);
+    get_brasilia_instant(local_time.date().saturating_sub(elapsed_days.days()), NIGHT_START_HOUR)
 }
 
 fn is_fixed_holiday(day: Date) -> bool {
@@ -106,7 +102,7 @@ mod tests {
         let expected = "2027-01-12T20:00-03:00".parse().unwrap();
 
         for instant in ["2027-01-12T20:00-03:00", "2027-01-13T05:59:59-03:00"] {
-            assert_eq!(get_night_period_start(instant.parse().unwrap()), Some(expected));
+            assert_eq!(get_night_period_start(instant.parse().unwrap()), expected);
         }
     }
 

@@ -40,39 +40,6 @@ const UF_RANGES: &[(&str, RangeInclusive<u32>)] = &[
     ("RS", 90000..=99999),
 ];
 
-/// A postal code: 8 digits in the range of a federative unit. It may be unassigned.
-#[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize, ToSchema, sqlx::Type)]
-#[sqlx(transparent)]
-pub struct Cep(String);
-
-impl Cep {
-    pub fn parse(input: &str) -> Result<Self, CepError> {
-        let digits = parse_cep_digits(input)?;
-        if find_uf(&digits).is_none() {
-            return Err(CepError::UnassignedRange);
-        }
-        Ok(Self(digits))
-    }
-
-    pub fn as_str(&self) -> &str {
-        &self.0
-    }
-
-    pub fn get_uf(&self) -> Uf {
-        find_uf(&self.0).expect("a parsed CEP is in the range of a UF")
-    }
-
-    /// Formats as `78705-000`.
-    pub fn format_display(&self) -> String {
-        format!("{}-{}", &self.0[..5], &self.0[5..])
-    }
-
-    /// Formats as `78705-***`.
-    pub fn format_masked(&self) -> String {
-        format!("{}-***", &self.0[..5])
-    }
-}
-
 /// Returns the 8 digits of `input`, whether or not they are in the range of a federative unit.
 pub fn parse_cep_digits(input: &str) -> Result<String, CepError> {
     let digits = normalise_identifier(input);
@@ -85,15 +52,8 @@ pub fn parse_cep_digits(input: &str) -> Result<String, CepError> {
     Ok(digits)
 }
 
-fn find_uf(cep_digits: &str) -> Option<Uf> {
-    let prefix = cep_digits[..5].parse().ok()?;
-    let (uf, _) = UF_RANGES.iter().find(|(_, range)| range.contains(&prefix))?;
-    Some(Uf((*uf).to_owned()))
-}
-
 /// The two-letter code of a state or of the Federal District, such as `MT`.
-#[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize, ToSchema, sqlx::Type)]
-#[sqlx(transparent)]
+#[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize, ToSchema)]
 pub struct Uf(String);
 
 impl Uf {
@@ -103,6 +63,13 @@ impl Uf {
             return Err(UfError);
         }
         Ok(Self(code))
+    }
+
+    /// Returns `None` if `cep_digits` is outside the range of every federative unit.
+    pub fn from_cep(cep_digits: &str) -> Option<Self> {
+        let prefix = cep_digits.get(..5)?.parse().ok()?;
+        let (uf, _) = UF_RANGES.iter().find(|(_, range)| range.contains(&prefix))?;
+        Some(Self((*uf).to_owned()))
     }
 
     pub fn as_str(&self) -> &str {
@@ -116,8 +83,6 @@ pub enum CepError {
     EmptyInput,
     #[error("CEP is not 8 digits")]
     InvalidFormat,
-    #[error("CEP is outside the range of every UF")]
-    UnassignedRange,
 }
 
 impl FormatError for CepError {
@@ -125,7 +90,6 @@ impl FormatError for CepError {
         match self {
             Self::EmptyInput => "empty_input",
             Self::InvalidFormat => "invalid_format",
-            Self::UnassignedRange => "unassigned_range",
         }
     }
 
@@ -133,7 +97,6 @@ impl FormatError for CepError {
         match self {
             Self::EmptyInput => "Informe o CEP.",
             Self::InvalidFormat => "CEP inválido. Digite os 8 números.",
-            Self::UnassignedRange => "Este CEP não existe. Confira os números.",
         }
     }
 }
@@ -158,23 +121,23 @@ mod tests {
 
     #[test]
     fn punctuation_is_normalised() {
-        assert_eq!(Cep::parse(" 01.310-100").unwrap().format_display(), "01310-100");
+        assert_eq!(parse_cep_digits(" 01.310-100").unwrap(), "01310100");
     }
 
     #[test]
     fn uf_changes_at_range_boundary() {
-        assert_eq!(Cep::parse("72799-999").unwrap().get_uf().as_str(), "DF");
-        assert_eq!(Cep::parse("72800-000").unwrap().get_uf().as_str(), "GO");
+        assert_eq!(Uf::from_cep("72799999").unwrap().as_str(), "DF");
+        assert_eq!(Uf::from_cep("72800000").unwrap().as_str(), "GO");
     }
 
     #[test]
     fn seven_digits_are_rejected() {
-        assert_eq!(Cep::parse("1310100"), Err(CepError::InvalidFormat));
+        assert_eq!(parse_cep_digits("1310100"), Err(CepError::InvalidFormat));
     }
 
     #[test]
-    fn cep_outside_every_range_is_rejected() {
-        assert_eq!(Cep::parse("00999-999"), Err(CepError::UnassignedRange));
+    fn cep_outside_every_range_has_no_uf() {
+        assert_eq!(Uf::from_cep("00999999"), None);
     }
 
     #[test]

@@ -29,13 +29,6 @@ impl Contact {
         }
     }
 
-    pub fn format_display(&self) -> String {
-        match self {
-            Self::Phone(phone) => phone.format_display(),
-            Self::Email(email) => email.format_display(),
-        }
-    }
-
     pub fn format_masked(&self) -> String {
         match self {
             Self::Phone(phone) => phone.format_masked(),

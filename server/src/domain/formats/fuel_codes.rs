@@ -101,6 +101,7 @@ mod tests {
     use proptest::prelude::*;
 
     use super::*;
+    use crate::domain::formats::test_support::create_seeded_config;
 
     #[test]
     fn pump_code_accepts_separators() {
@@ -118,6 +119,8 @@ mod tests {
     }
 
     proptest! {
+        #![proptest_config(create_seeded_config())]
+
         #[test]
         fn generated_pump_code_parses(number: u64) {
             let code = PumpCode::from_number(number);

@@ -6,7 +6,7 @@ pub mod boleto;
 pub mod br_code;
 pub mod calendar;
 pub mod cep;
-mod check_digit;
+pub mod check_digit;
 pub mod cnpj;
 pub mod contact;
 pub mod cpf;
@@ -18,6 +18,7 @@ pub mod person_name;
 pub mod phone;
 pub mod pix_key;
 pub mod plate;
+pub mod tax_id;
 pub mod text;
 
 #[cfg(test)]

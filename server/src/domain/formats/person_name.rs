@@ -42,26 +42,18 @@ impl PersonName {
         &self.0
     }
 
-    pub fn get_first_name(&self) -> &str {
-        self.0.split(' ').next().unwrap_or_default()
-    }
-
     pub fn format_display(&self) -> String {
         self.0.clone()
-    }
-
-    pub fn format_masked(&self) -> String {
-        mask_name(&self.0)
     }
 }
 
 /// Reduces `name` to its first word and initials: `Marta de Oliveira Prado` is `Marta O. P.`.
 /// It accepts any text, because names from other institutions are not validated.
 pub fn mask_name(name: &str) -> String {
-    let mut words = name.split_whitespace();
-    let mut masked_name = words.next().unwrap_or_default().to_owned();
-    for word in words.filter(|word| !PARTICLES.contains(&word.to_lowercase().as_str())) {
-        masked_name.push_str(&format!(" {word:.1}.").to_uppercase());
+    let mut name_parts = name.split_whitespace();
+    let mut masked_name = name_parts.next().unwrap_or_default().to_owned();
+    for part in name_parts.filter(|part| !PARTICLES.contains(&part.to_lowercase().as_str())) {
+        masked_name.push_str(&format!(" {part:.1}.").to_uppercase());
     }
     masked_name
 }
@@ -104,9 +96,14 @@ mod tests {
 
     #[test]
     fn accents_apostrophes_and_hyphens_are_accepted() {
-        for input in ["João D'Ávila Jr.", "Ana-Lúcia Conceição", "Jose\u{301} Sá"] {
+        for input in ["João D'Ávila Jr.", "Ana-Lúcia Conceição"] {
             assert_eq!(PersonName::parse(input).unwrap().as_str(), input);
         }
+    }
+
+    #[test]
+    fn separate_accent_is_composed() {
+        assert_eq!(PersonName::parse("Jose\u{301} Sá").unwrap().as_str(), "José Sá");
     }
 
     #[test]

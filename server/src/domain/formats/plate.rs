@@ -1,18 +1,15 @@
 use std::sync::LazyLock;
 
 use regex::Regex;
-use serde::Serialize;
-use utoipa::ToSchema;
 
 use super::error::FormatError;
-use super::text::{compile_pattern, has_only_digits, normalise_identifier};
+use super::text::{compile_pattern, normalise_identifier};
 
 static PLATE_PATTERN: LazyLock<Regex> =
     LazyLock::new(|| compile_pattern("^[A-Z]{3}[0-9][A-Z0-9][0-9]{2}$"));
 
 /// A licence plate in the old (`ABC1234`) or the Mercosul (`ABC1D23`) layout.
-#[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize, ToSchema, sqlx::Type)]
-#[sqlx(transparent)]
+#[derive(Clone, Debug, PartialEq, Eq)]
 pub struct Plate(String);
 
 impl Plate {
@@ -29,18 +26,6 @@ impl Plate {
 
     pub fn as_str(&self) -> &str {
         &self.0
-    }
-
-    /// Formats as printed: `ABC-1234` or `ABC1D23`.
-    pub fn format_display(&self) -> String {
-        let (letters, suffix) = self.0.split_at(3);
-        let separator = if has_only_digits(suffix) { "-" } else { "" };
-        format!("{letters}{separator}{suffix}")
-    }
-
-    /// Formats as `ABC****`.
-    pub fn format_masked(&self) -> String {
-        format!("{}****", &self.0[..3])
     }
 }
 
@@ -73,13 +58,13 @@ mod tests {
     use super::*;
 
     #[test]
-    fn old_plate_is_displayed_with_hyphen() {
-        assert_eq!(Plate::parse("qbx 4721").unwrap().format_display(), "QBX-4721");
+    fn old_plate_is_normalised() {
+        assert_eq!(Plate::parse("qbx 4721").unwrap().as_str(), "QBX4721");
     }
 
     #[test]
-    fn mercosul_plate_is_displayed_without_hyphen() {
-        assert_eq!(Plate::parse("qbx-4h21").unwrap().format_display(), "QBX4H21");
+    fn mercosul_plate_is_normalised() {
+        assert_eq!(Plate::parse("qbx-4h21").unwrap().as_str(), "QBX4H21");
     }
 
     #[test]

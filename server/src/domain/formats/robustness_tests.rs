@@ -6,7 +6,7 @@ use proptest::sample::{Index, select};
 use super::amount::parse_amount;
 use super::boleto::Boleto;
 use super::br_code::{contains_br_code, decode_br_code};
-use super::cep::Cep;
+use super::cep::parse_cep_digits;
 use super::cnpj::Cnpj;
 use super::contact::Contact;
 use super::cpf::Cpf;
@@ -62,7 +62,7 @@ proptest! {
     #[test]
     fn contact_is_rejected_or_round_trips(input in generate_input("pix_keys.json")) {
         if let Ok(contact) = Contact::parse(&input) {
-            prop_assert_eq!(Contact::parse(&contact.format_display()), Ok(contact));
+            prop_assert_eq!(Contact::parse(contact.as_str()), Ok(contact));
         }
     }
 
@@ -82,15 +82,15 @@ proptest! {
 
     #[test]
     fn cep_is_rejected_or_round_trips(input in "[0-9]{4,5}.?[0-9]{2,3}") {
-        if let Ok(cep) = Cep::parse(&input) {
-            prop_assert_eq!(Cep::parse(&cep.format_display()), Ok(cep));
+        if let Ok(cep) = parse_cep_digits(&input) {
+            prop_assert_eq!(parse_cep_digits(&cep), Ok(cep));
         }
     }
 
     #[test]
     fn plate_is_rejected_or_round_trips(input in "[a-zA-Z]{3}.?[0-9].[0-9]{2}") {
         if let Ok(plate) = Plate::parse(&input) {
-            prop_assert_eq!(Plate::parse(&plate.format_display()), Ok(plate));
+            prop_assert_eq!(Plate::parse(plate.as_str()), Ok(plate));
         }
     }
 

@@ -41,7 +41,7 @@ pub(super) fn normalise_identifier(input: &str) -> String {
     remove_separators(&sanitise_labelled_text(input)).to_ascii_uppercase()
 }
 
-pub(super) fn has_only_digits(text: &str) -> bool {
+pub fn has_only_digits(text: &str) -> bool {
     text.bytes().all(|byte| byte.is_ascii_digit())
 }
 

@@ -2,12 +2,11 @@ use std::sync::LazyLock;
 
 use regex::Regex;
 
-use crate::domain::formats::text::normalise_search_text;
+use crate::domain::formats::text::{compile_pattern, normalise_search_text};
 
 /// A highway or a kilometre marker, such as `BR 163` or `km 20`, or else one word.
-static TERM_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"[A-Za-z]{2}\W*[0-9]+|\w+").expect("pattern is a valid regular expression")
-});
+static TERM_PATTERN: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"[A-Za-z]{2}\W*[0-9]+|\w+"));
 const STOP_WORDS: [&str; 2] = ["", "rodovia"];
 
 /// The `LIKE` patterns of a query. A location's search text must match all of them.

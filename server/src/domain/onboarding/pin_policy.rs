@@ -1,13 +1,15 @@
 use jiff::civil::Date;
 
+use crate::domain::formats::check_digit::is_repeated_digit;
 use crate::domain::formats::error::FormatError;
+use crate::domain::formats::text::has_only_digits;
 
 const PIN_LENGTH: usize = 6;
 const SEQUENCES: [&str; 2] = ["012345678901234", "987654321098765"];
 
 /// Refuses a PIN that is easy to guess.
 pub fn validate_new_pin(pin: &str, birth_date: Date) -> Result<(), PinPolicyError> {
-    if pin.len() != PIN_LENGTH || !pin.bytes().all(|byte| byte.is_ascii_digit()) {
+    if pin.len() != PIN_LENGTH || !has_only_digits(pin) {
         return Err(PinPolicyError::InvalidFormat);
     }
     validate_digit_pattern(pin)?;
@@ -19,7 +21,7 @@ pub fn validate_new_pin(pin: &str, birth_date: Date) -> Result<(), PinPolicyErro
 
 /// Refuses a PIN of any length that is one repeated digit or a sequence.
 pub fn validate_digit_pattern(pin: &str) -> Result<(), PinPolicyError> {
-    if pin.bytes().min() == pin.bytes().max() {
+    if is_repeated_digit(pin) {
         Err(PinPolicyError::RepeatedDigits)
     } else if SEQUENCES.iter().any(|sequence| sequence.contains(pin)) {
         Err(PinPolicyError::Sequence)

@@ -1,4 +1,4 @@
-use crate::domain::formats::text::sanitise_labelled_text;
+use crate::domain::formats::text::{has_only_digits, sanitise_labelled_text};
 
 const MAX_BRANCH_LENGTH: usize = 4;
 const MAX_ACCOUNT_LENGTH: usize = 20;
@@ -21,7 +21,7 @@ pub fn normalise_account_number(input: &str) -> Option<String> {
 }
 
 fn is_number(text: &str, max_length: usize) -> bool {
-    (1..=max_length).contains(&text.len()) && text.bytes().all(|byte| byte.is_ascii_digit())
+    (1..=max_length).contains(&text.len()) && has_only_digits(text)
 }
 
 #[cfg(test)]

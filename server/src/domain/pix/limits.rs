@@ -3,12 +3,11 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::domain::cents::Cents;
+use crate::domain::formats::calendar::{get_night_period_start, is_night_period};
 use crate::domain::time::{get_brasilia_date, get_brasilia_instant};
 
 pub const MAX_LIMIT: Cents = Cents(10_000_000);
 const INCREASE_DELAY: SignedDuration = SignedDuration::from_hours(24);
-const NIGHT_START_HOUR: i8 = 20;
-const NIGHT_END_HOUR: i64 = 6;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -29,17 +28,14 @@ impl LimitPeriod {
     }
 
     pub fn is_in_force(self, current_time: Timestamp) -> bool {
-        self.get_start(current_time) <= current_time
+        self == Self::Daily || is_night_period(current_time)
     }
 
     /// Returns the start of the current period, or of the next one if none is running.
     pub fn get_start(self, current_time: Timestamp) -> Timestamp {
         match self {
             Self::Daily => get_brasilia_instant(get_brasilia_date(current_time), 0),
-            Self::Night => {
-                let evening = current_time - SignedDuration::from_hours(NIGHT_END_HOUR);
-                get_brasilia_instant(get_brasilia_date(evening), NIGHT_START_HOUR)
-            }
+            Self::Night => get_night_period_start(current_time),
         }
     }
 }

@@ -2,4 +2,3 @@ pub mod bank_account;
 pub mod limits;
 pub mod lookup_bucket;
 pub mod refund;
-pub mod tax_id;

@@ -16,11 +16,11 @@ pub fn build_search_text(transaction_type: TransactionType, counterparty_name: &
     text
 }
 
-/// Matches a transaction whose search text has all `words`, or whose amount is in `amounts`.
+/// Matches a transaction whose search text has all `terms`, or whose amount is in `amounts`.
 /// `163` has both, since it may be `Borracharia 163` or R$ 163,50.
 #[derive(Debug)]
 pub struct StatementSearch {
-    pub words: Vec<String>,
+    pub terms: Vec<String>,
     pub amounts: Option<RangeInclusive<Cents>>,
 }
 
@@ -28,9 +28,9 @@ impl StatementSearch {
     /// Returns `None` for a blank `input`.
     pub fn parse(input: &str) -> Option<Self> {
         let text = sanitise_text(input);
-        let words = text.split_whitespace().map(normalise_search_text);
+        let terms = text.split_whitespace().map(normalise_search_text);
         (!text.is_empty()).then(|| Self {
-            words: words.filter(|word| !word.is_empty()).collect(),
+            terms: terms.filter(|term| !term.is_empty()).collect(),
             amounts: parse_amount_range(&text),
         })
     }

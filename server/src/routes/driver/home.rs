@@ -1,11 +1,9 @@
 use axum::extract::State;
-use jiff::Timestamp;
 use utoipa_axum::routes;
 
 use crate::db;
 use crate::domain::account::BRANCH;
 use crate::domain::cents::Cents;
-use crate::domain::pin_lock::PinLock;
 use crate::error::Result;
 use crate::http::driver_auth::Driver;
 use crate::http::extract::Json;
@@ -39,11 +37,7 @@ async fn get_account(State(state): State<AppState>, driver: Driver) -> Result<Js
         Cents::ZERO
     };
 
-    let pin_lock = PinLock {
-        lockout_count: summary.lockout_count,
-        locked_until: summary.locked_until.map(Timestamp::from),
-        ..PinLock::default()
-    };
+    let pin_lock = summary.get_pin_lock();
     Ok(Json(Account {
         id: driver.account_id,
         name: summary.name,

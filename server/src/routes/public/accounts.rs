@@ -3,7 +3,7 @@ use axum::response::NoContent;
 use utoipa_axum::routes;
 
 use crate::db::accounts::postal_codes::{Locality, find_locality};
-use crate::domain::formats::cep::{Cep, parse_cep_digits};
+use crate::domain::formats::cep::{Uf, parse_cep_digits};
 use crate::domain::formats::contact::Contact;
 use crate::error::{OrInvalidField, Result};
 use crate::http::client_address::ClientAddress;
@@ -62,7 +62,7 @@ async fn suggest_address(
     Path(cep): Path<String>,
 ) -> Result<Json<AddressSuggestion>> {
     let cep = parse_cep_digits(&cep).or_invalid_field("cep")?;
-    let uf = Cep::parse(&cep).ok().map(|cep| cep.get_uf());
+    let uf = Uf::from_cep(&cep);
     let locality = find_locality(&mut *state.pool.acquire().await?, &cep).await?;
     let Locality { city, district, street } = locality.unwrap_or_default();
     Ok(Json(AddressSuggestion { cep, uf, city, district, street }))

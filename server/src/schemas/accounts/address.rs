@@ -1,10 +1,10 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::field_errors::FieldErrors;
 use crate::domain::formats::cep::{Uf, parse_cep_digits};
 use crate::domain::formats::text::clean_single_line;
 use crate::error::Result;
+use crate::schemas::field_errors::FieldErrors;
 
 const MAX_LINE_LENGTH: usize = 100;
 const MAX_NUMBER_LENGTH: usize = 20;

@@ -1,5 +1,4 @@
 pub mod address;
-pub mod field_errors;
 pub mod identity;
 pub mod onboarding;
 pub mod profile;

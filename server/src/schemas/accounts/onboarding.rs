@@ -4,12 +4,12 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::address::Address;
-use super::field_errors::FieldErrors;
 use crate::domain::account::KycStatus;
 use crate::domain::formats::cpf::Cpf;
 use crate::domain::formats::person_name::PersonName;
 use crate::domain::onboarding::birth_date::parse_birth_date;
 use crate::error::Result;
+use crate::schemas::field_errors::FieldErrors;
 use crate::schemas::secret::Secret;
 
 /// The data that the identity check covers, as typed.

@@ -1,7 +1,6 @@
-use jiff::civil::Date;
 use jiff_sqlx::Timestamp;
 use serde::{Deserialize, Serialize};
-use utoipa::{IntoParams, ToSchema};
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::domain::cents::Cents;
@@ -38,13 +37,4 @@ pub struct StationDailyTotal {
     /// Sales minus refunds.
     pub owed_cents: Cents,
     pub payout_cents: Cents,
-}
-
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct StationReportQuery {
-    /// The first Brasília day. The default gives 30 days, and the maximum is 366.
-    pub from: Option<Date>,
-    /// The last Brasília day. The default is today.
-    pub to: Option<Date>,
 }

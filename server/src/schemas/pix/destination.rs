@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::domain::cents::Cents;
 use crate::domain::formats::pix_key::{PixKey, PixKeyType};
-use crate::domain::pix::tax_id::mask_document;
+use crate::domain::formats::tax_id::mask_document;
 use crate::schemas::transaction::Counterparty;
 
 #[derive(Clone, Copy, Default, Serialize, Deserialize, ToSchema)]

@@ -1,3 +1,4 @@
 pub mod members;
 pub mod queue_counts;
 pub mod reconciliation;
+pub mod report_period;

@@ -1,12 +1,11 @@
 use std::net::IpAddr;
 
-use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::duplicates::refuse_duplicate;
 use super::verification_codes::{consume_code, send_code, send_message};
 use crate::db;
-use crate::db::sessions::Session;
+use crate::db::sessions::{Session, is_contact_verified};
 use crate::domain::formats::contact::Contact;
 use crate::domain::session::{SessionAccess, SessionEndReason, SessionScope};
 use crate::error::{OrInvalidField, Problem, Result};
@@ -37,16 +36,6 @@ pub async fn verify_contact(
     let mut work = consume_code(state, &contact, Some(session.id), code, requester).await?;
     db::sessions::insert_verified_contact(&mut work, session.id, contact.as_str()).await?;
     Ok(work.commit().await?)
-}
-
-/// Returns whether the normalised `contact` belongs to the session's account, or the session has
-/// proved it with a code.
-pub async fn is_contact_verified(
-    connection: &mut PgConnection,
-    session_id: Uuid,
-    contact: &str,
-) -> Result<bool> {
-    Ok(db::sessions::is_contact_verified(connection, session_id, contact).await?)
 }
 
 pub async fn change_contact(

@@ -18,6 +18,7 @@ use crate::gateway::accounts::{IdentityCheck, request_identity_check};
 use crate::schemas::accounts::identity::{
     IdentityCheckOutcome, IdentityCheckResult, ReviewKind, ReviewStatus,
 };
+use crate::services::background::spawn_and_wait;
 use crate::services::cards::outbox::issue_cards_with_timeout;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
@@ -45,11 +46,11 @@ pub(super) async fn open_application_review(
     Ok(identity_reviews::insert_review(work, review).await?)
 }
 
-/// The submission is a task of its own, because axum drops the handler when the phone disconnects.
 pub(super) async fn submit_check_with_timeout(state: &AppState, review_id: Uuid) {
-    let state = state.clone();
-    let submission = tokio::spawn(async move { attempt_check(&state, review_id).await });
-    tokio::time::timeout(SUBMISSION_TIMEOUT, submission).await.ok();
+    let task_state = state.clone();
+    let submission = async move { submit_check(&task_state, review_id).await };
+    let task_name = format!("submission of identity check {review_id}");
+    spawn_and_wait(state, SUBMISSION_TIMEOUT, task_name, submission).await;
 }
 
 pub async fn retry_identity_checks(state: &AppState) -> Result<usize> {

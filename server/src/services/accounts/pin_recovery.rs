@@ -8,7 +8,7 @@ use super::photos::{PhotoUploads, prepare_photo, store_photo};
 use super::pin_change::{hash_replacement_pin, replace_pin};
 use super::sign_in::{complete_sign_in, open_full_session};
 use crate::db::accounts::identity_reviews::{self, NewReview, Review};
-use crate::db::sessions::Session;
+use crate::db::sessions::{self, Session};
 use crate::error::{Refusal, Result};
 use crate::schemas::accounts::identity::{
     PinRecovery, PinRecoveryStatus, ReviewKind, ReviewStatus,
@@ -48,6 +48,8 @@ pub async fn request_recovery(
         created_at: work.current_time,
     };
     identity_reviews::insert_review(&mut work, review).await?;
+    // Staff may take days, and only this session can use their approval.
+    sessions::clear_expiry(&mut work, session.id).await?;
     let body = "Estamos conferindo a selfie enviada. Se não foi você, fale com o atendimento.";
     notify_account_change(&mut work, account_id, "Pedido de troca de senha", body).await?;
     Ok(work.commit().await?)
@@ -80,27 +82,38 @@ pub async fn complete_recovery(
     new_pin: &Secret,
 ) -> Result<SessionToken> {
     let account_id = require_account_id(session)?;
+    // Checked before the PIN policy, whose refusal would confirm a guess of the birth date.
+    let current_time = state.clock.now();
+    require_approval(&mut *state.pool.acquire().await?, session, current_time).await?;
     let pin_hash = hash_replacement_pin(state, account_id, new_pin).await?;
 
     let mut work = UnitOfWork::begin(state).await?;
     let mut account = lock_session_account(&mut work, account_id, session.id).await?;
-    let review_id = match find_recovery_review(&mut work, session, state.clock.now()).await? {
-        Some(Review { id, status: ReviewStatus::Approved, .. }) => id,
-        Some(Review { status: ReviewStatus::Completed, .. }) => {
-            // A retry after a lost response: `new_pin` is already the PIN.
-            drop(work);
-            return complete_sign_in(state, session, new_pin).await;
-        }
-        _ => {
-            let detail = "the session has no approved PIN recovery";
-            return Err(RECOVERY_NOT_APPROVED.with_detail(detail).into());
-        }
-    };
-    identity_reviews::update_status(&mut work, review_id, ReviewStatus::Completed, None).await?;
+    let review = require_approval(&mut work, session, current_time).await?;
+    if review.status == ReviewStatus::Completed {
+        // A retry after a lost response: `new_pin` is already the PIN.
+        drop(work);
+        return complete_sign_in(state, session, new_pin).await;
+    }
+    identity_reviews::update_status(&mut work, review.id, ReviewStatus::Completed, None).await?;
     replace_pin(&mut work, account_id, &pin_hash).await?;
     let session_id = open_full_session(&mut work, &mut account, session).await?;
     work.commit().await?;
     Ok(SessionToken { token: state.token_signer.sign_token(session_id)? })
+}
+
+/// Returns the session's recovery if staff approved it, even if it has been used.
+async fn require_approval(
+    connection: &mut PgConnection,
+    session: &Session,
+    current_time: Timestamp,
+) -> Result<Review> {
+    let review = find_recovery_review(connection, session, current_time).await?;
+    review
+        .filter(|review| matches!(review.status, ReviewStatus::Approved | ReviewStatus::Completed))
+        .ok_or_else(|| {
+            RECOVERY_NOT_APPROVED.with_detail("the session has no approved PIN recovery").into()
+        })
 }
 
 /// Returns the session's newest recovery, unless it has lapsed.

@@ -23,6 +23,9 @@ use crate::services::sessions::{end_sessions, lock_session_account, require_acco
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
+/// Each correct PIN of the driver resets the failure counter, so a limited session that never
+/// expired would give whoever read one code unlimited guesses.
+const PIN_STEP_TIMEOUT: SignedDuration = SignedDuration::from_hours(24);
 /// How long an exchanged session can repeat the exchange, in case the response was lost.
 const RETRY_WINDOW: SignedDuration = SignedDuration::from_mins(10);
 
@@ -40,6 +43,9 @@ pub async fn verify_sign_in_code(
     let session_id =
         db::sessions::insert_session(&mut work, account_id, access, current_time).await?;
     db::sessions::insert_verified_contact(&mut work, session_id, contact.as_str()).await?;
+    if account_id.is_some() {
+        db::sessions::set_expiry(&mut work, session_id, current_time + PIN_STEP_TIMEOUT).await?;
+    }
     work.commit().await?;
 
     Ok(VerifiedSignIn {
@@ -75,13 +81,12 @@ pub(super) async fn open_full_session(
     if session.access == SessionAccess::Full {
         return Ok(session.id);
     }
-    let is_retry = session.expires_at.is_some();
-    if !is_retry {
+    let current_time = work.current_time;
+    if !session.is_exchanged {
         let body = "Sua conta foi aberta em um celular. Se não foi você, troque a senha e fale com o atendimento.";
         notify_account_change(work, account.id, "Novo acesso à conta", body).await?;
+        db::sessions::mark_exchanged(work, session.id, current_time + RETRY_WINDOW).await?;
     }
-    let current_time = work.current_time;
-    db::sessions::set_expiry(work, session.id, current_time + RETRY_WINDOW).await?;
     Ok(db::sessions::insert_session(work, Some(account.id), SessionAccess::Full, current_time)
         .await?)
 }

@@ -13,7 +13,6 @@ use crate::db::cards::lifecycle::list_all_cards;
 use crate::domain::account::BRANCH;
 use crate::domain::formats::text::{clean_single_line, sanitise_labelled_text};
 use crate::domain::onboarding::birth_date::calculate_age;
-use crate::domain::pin_lock::PinLock;
 use crate::domain::time::get_brasilia_date;
 use crate::error::{OrNotFound, Result};
 use crate::schemas::accounts::staff::{RevealedPersonalData, StaffDriver, StaffDriverDetail};
@@ -52,11 +51,7 @@ pub async fn get_driver_detail(
 ) -> Result<StaffDriverDetail> {
     let driver = drivers::find_driver(connection, account_id).await?.or_not_found("driver")?;
     let account = db::home::get_account_summary(connection, account_id, current_time).await?;
-    let pin_lock = PinLock {
-        lockout_count: account.lockout_count,
-        locked_until: account.locked_until.map(Timestamp::from),
-        ..PinLock::default()
-    };
+    let pin_lock = account.get_pin_lock();
     let cards = list_all_cards(connection, account_id).await?;
     Ok(StaffDriverDetail {
         summary: mask_driver(&driver),

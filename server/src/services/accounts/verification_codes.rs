@@ -8,9 +8,10 @@ use uuid::Uuid;
 
 use crate::db::accounts::verification_codes as codes;
 use crate::domain::formats::contact::Contact;
+use crate::domain::time::count_seconds_until;
 use crate::domain::verification_code::{
     CODE_LIFETIME, LIMIT_WINDOW, count_remaining_attempts, find_next_attempt_time,
-    find_next_send_time,
+    find_next_send_time, generate_code, normalise_code,
 };
 use crate::error::{Problem, Refusal, Result};
 use crate::gateway::accounts::{SmsMessage, send_sms};
@@ -29,7 +30,7 @@ pub async fn send_code(
     contact: &Contact,
     session_id: Option<Uuid>,
 ) -> Result<()> {
-    let code = format!("{:06}", rand::random_range(0..1_000_000));
+    let code = generate_code();
     let mut work = UnitOfWork::begin(state).await?;
     let current_time = work.current_time;
     codes::lock_contact(&mut work, contact.as_str()).await?;
@@ -78,8 +79,7 @@ pub(super) async fn consume_code(
             .await?;
     enforce_delay(find_next_attempt_time(&failures), current_time, "Muitos códigos errados.")?;
 
-    let digits: String = code.expose_secret().chars().filter(char::is_ascii_digit).collect();
-    let code_hash = hash_code(state, contact, &digits);
+    let code_hash = hash_code(state, contact, &normalise_code(code.expose_secret()));
     let created_after = current_time - CODE_LIFETIME;
     if codes::consume_code(&mut work, contact.as_str(), session_id, &code_hash, created_after)
         .await?
@@ -132,7 +132,7 @@ fn enforce_delay(
     let Some(allowed_time) = allowed_time.filter(|time| *time > current_time) else {
         return Ok(());
     };
-    let seconds = current_time.duration_until(allowed_time).as_secs_f64().ceil() as u32;
+    let seconds = count_seconds_until(allowed_time, current_time);
     let delay =
         if seconds < 60 { format!("{seconds} s") } else { format!("{} min", seconds.div_ceil(60)) };
     let detail = format!("the contact is rate limited until {allowed_time}");

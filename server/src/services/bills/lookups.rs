@@ -10,8 +10,8 @@ use crate::domain::bills::{
     get_clearing_date, get_last_schedule_date, get_payment_deadline, list_holidays,
 };
 use crate::domain::formats::boleto::Boleto;
+use crate::domain::formats::tax_id::mask_document;
 use crate::domain::formats::text::clean_single_line;
-use crate::domain::pix::tax_id::mask_document;
 use crate::domain::time::{get_brasilia_date, get_brasilia_instant};
 use crate::error::{Refusal, Result};
 use crate::gateway::bills::{BoletoStatus, RegisteredBoleto, look_up_boleto};

@@ -10,7 +10,7 @@ use crate::db;
 use crate::db::bills::records::save_bill;
 use crate::domain::bills::get_clearing_date;
 use crate::domain::ledger::{Direction, SystemAccount, TransactionType};
-use crate::error::{OrNotFound, Refusal, Result, is_constraint_violation};
+use crate::error::{OrNotFound, Refusal, Result, convert_violation};
 use crate::gateway::bills::BillInstruction;
 use crate::gateway::payments::PaymentInstruction;
 use crate::schemas::bills::{Bill, BillPaymentRequest, BillStatus, BillTerms};
@@ -92,13 +92,11 @@ pub(super) async fn debit_bill(
     bill.clearing_date = Some(get_clearing_date(work.current_time, cutoff_time).to_sqlx());
     bill.next_attempt_at = None;
     bill.failure_reason = None;
-    match save_bill(work, bill).await {
-        Ok(()) => Ok(debit.id),
-        Err(error) if is_constraint_violation(&error, "bills_paid_once") => {
-            Err(BILL_ALREADY_PAID.with_detail("a concurrent payment has this barcode").into())
-        }
-        Err(error) => Err(error.into()),
-    }
+    save_bill(work, bill).await.map_err(|error| {
+        let refusal = BILL_ALREADY_PAID.with_detail("a concurrent payment has this barcode");
+        convert_violation(error, "bills_paid_once", refusal)
+    })?;
+    Ok(debit.id)
 }
 
 async fn create_bill(

@@ -9,7 +9,7 @@ use crate::db::bills::records::{find_bill, save_bill};
 use crate::domain::bills::{FIRST_ATTEMPT_HOUR, get_last_schedule_date};
 use crate::domain::formats::calendar::get_execution_date;
 use crate::domain::time::{get_brasilia_date, get_brasilia_instant};
-use crate::error::{OrNotFound, Problem, Refusal, Result, is_constraint_violation};
+use crate::error::{OrNotFound, Problem, Refusal, Result, convert_violation};
 use crate::schemas::bills::{Bill, BillStatus, BillTerms};
 use crate::services::ledger::{self, LockedAccount};
 use crate::services::unit_of_work::UnitOfWork;
@@ -77,12 +77,10 @@ pub(super) async fn schedule_bill(
     let execution_date = get_execution_date(requested_date);
     bill.scheduled_for = Some(execution_date.to_sqlx());
     bill.next_attempt_at = Some(get_brasilia_instant(execution_date, FIRST_ATTEMPT_HOUR).to_sqlx());
-    match save_bill(work, bill).await {
-        Err(error) if is_constraint_violation(&error, "bills_scheduled_once") => {
-            Err(BILL_ALREADY_SCHEDULED.with_detail("the account has scheduled this barcode").into())
-        }
-        result => Ok(result?),
-    }
+    save_bill(work, bill).await.map_err(|error| {
+        let refusal = BILL_ALREADY_SCHEDULED.with_detail("the account has scheduled this barcode");
+        convert_violation(error, "bills_scheduled_once", refusal)
+    })
 }
 
 fn require_schedulable(terms: &BillTerms, requested_date: Date, today: Date) -> Result<()> {

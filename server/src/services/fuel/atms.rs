@@ -2,11 +2,10 @@ use serde_json::json;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::convert_violation;
 use super::staff_change::StaffChange;
 use crate::db;
 use crate::domain::fuel::location::Location;
-use crate::error::{OrNotFound, Problem, Result};
+use crate::error::{OrNotFound, Problem, Result, convert_violation};
 use crate::schemas::audit::AuditAction;
 use crate::schemas::fuel::locations::Atm;
 use crate::services::unit_of_work::UnitOfWork;

@@ -1,12 +1,11 @@
 use uuid::Uuid;
 
-use super::convert_violation;
 use super::orders::{OrderCaller, commit_deadline, read_order};
 use super::pumps::get_pump;
 use crate::db;
 use crate::db::fuel::orders::NewOrder;
 use crate::domain::formats::fuel_codes::PumpCode;
-use crate::error::{Problem, Refusal, Result, require_valid_amount};
+use crate::error::{Problem, Refusal, Result, convert_violation, require_valid_amount};
 use crate::events::EventKind;
 use crate::schemas::fuel::locations::Station;
 use crate::schemas::fuel::orders::{FuelAuthorisationRequest, FuelOrder};

@@ -7,8 +7,8 @@ use crate::db::fuel::economy::DieselTotals;
 use crate::domain::fuel::economy::{
     Consumption, DieselPurchase, calculate_consumptions, find_previous_reading,
 };
-use crate::domain::fuel::period::{Period, list_chart_months};
 use crate::domain::fuel::pricing::calculate_price_per_litre;
+use crate::domain::period::{Period, list_chart_months};
 use crate::error::Result;
 use crate::schemas::fuel::economy::{DieselOrder, EconomyMonth, FillUp, FuelEconomy};
 use crate::schemas::pagination::{Cursor, Page};

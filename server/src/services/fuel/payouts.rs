@@ -1,12 +1,11 @@
 use serde_json::json;
 use uuid::Uuid;
 
-use super::convert_violation;
 use super::staff_change::StaffChange;
 use super::stations::lock_station;
 use crate::db;
 use crate::db::fuel::payouts::NewPayout;
-use crate::error::{Problem, Result, require_valid_amount};
+use crate::error::{Problem, Result, convert_violation, require_valid_amount};
 use crate::schemas::audit::AuditAction;
 use crate::schemas::fuel::payouts::{StationPayout, StationPayoutRequest};
 use crate::services::text_input::require_line;

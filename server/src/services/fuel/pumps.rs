@@ -3,12 +3,11 @@ use serde_json::json;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::convert_violation;
 use super::staff_change::StaffChange;
 use super::stations::lock_station;
 use crate::db;
 use crate::domain::formats::fuel_codes::PumpCode;
-use crate::error::{AppError, NOT_FOUND, OrNotFound, Problem, Result};
+use crate::error::{AppError, NOT_FOUND, OrNotFound, Problem, Result, convert_violation};
 use crate::schemas::audit::AuditAction;
 use crate::schemas::fuel::locations::PumpLookup;
 use crate::services::unit_of_work::UnitOfWork;

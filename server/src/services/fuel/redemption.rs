@@ -11,6 +11,7 @@ use crate::db::fuel::orders::NewOrder;
 use crate::db::fuel::reservations::RedemptionLimit;
 use crate::domain::formats::fuel_codes::{FuelCode, PumpCode};
 use crate::domain::fuel::order::FuelReservationStatus;
+use crate::domain::time::count_seconds_until;
 use crate::error::{AppError, NOT_FOUND, Problem, Result};
 use crate::schemas::fuel::orders::FuelOrder;
 use crate::schemas::fuel::reservations::{FuelReservation, RedemptionRequest};
@@ -74,9 +75,9 @@ async fn look_up_code(
         limit = RedemptionLimit { failure_count: 0, window_ends_at: current_time + FAILURE_WINDOW };
     }
     if limit.failure_count >= MAX_FAILURE_COUNT {
-        let retry_after = limit.window_ends_at.duration_since(current_time);
+        let seconds = count_seconds_until(limit.window_ends_at, current_time);
         let detail = format!("the station has sent {MAX_FAILURE_COUNT} unknown fuel codes");
-        return Err(Problem::from_rate_limit(retry_after.as_secs() + 1, detail).into());
+        return Err(Problem::from_rate_limit(seconds.into(), detail).into());
     }
 
     let code_hash = hash_code(state, fuel_code);

@@ -15,6 +15,7 @@ use crate::schemas::fuel::locations::{
     Atm, LocationQuery, PositionQuery, Station, StationList, StationSort, StationSortQuery,
 };
 use crate::schemas::pagination::{PAGE_SIZE, Page};
+use crate::services::text_input::require_max_length;
 
 const MAX_QUERY_LENGTH: usize = 100;
 const NEAREST_COUNT: i64 = PAGE_SIZE as i64;
@@ -28,11 +29,7 @@ pub struct LocationSearch {
 impl LocationSearch {
     pub fn new(location_query: LocationQuery, position_query: PositionQuery) -> Result<Self> {
         let query = location_query.query.unwrap_or_default().trim().to_owned();
-        if query.chars().count() > MAX_QUERY_LENGTH {
-            return Err(
-                Problem::from_invalid_field("query", "Use no máximo 100 caracteres.").into()
-            );
-        }
+        let query = require_max_length("query", query, MAX_QUERY_LENGTH)?;
         let PositionQuery { lat, lng } = position_query;
         let position = lat.zip(lng).and_then(|(lat, lng)| Position::new(lat, lng));
         if position.is_none() && lat.or(lng).is_some() {

@@ -6,7 +6,7 @@ use super::notices::{
 };
 use super::orders::{OrderCaller, build_status_refusal, lock_order, save_order};
 use crate::domain::cents::Cents;
-use crate::domain::formats::cnpj::Cnpj;
+use crate::domain::formats::tax_id::mask_document;
 use crate::domain::fuel::order::{CASHBACK_CREDIT_DELAY, CashbackStatus, FuelOrderStatus};
 use crate::domain::fuel::pricing::{
     calculate_cashback, calculate_price_per_litre, has_price_deviation, is_volume_plausible,
@@ -79,8 +79,7 @@ pub(super) fn build_order_transaction(
         TransactionType::Cashback => SystemAccount::CASHBACK_EXPENSE,
         _ => SystemAccount::from_station(order.station_id),
     };
-    let doc_masked =
-        Cnpj::parse(&order.station.cnpj).map(|cnpj| cnpj.format_masked()).unwrap_or_default();
+    let doc_masked = mask_document(&order.station.cnpj);
     NewTransaction {
         counterparty: Counterparty { doc_masked, ..Counterparty::from_name(&order.station.name) },
         description: order.litres_milli.unwrap_or_default().format_litres(),

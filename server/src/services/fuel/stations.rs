@@ -3,14 +3,13 @@ use serde_json::json;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::convert_violation;
 use super::pricing::save_pricing;
 use super::pumps::{MAX_PUMP_NUMBER, create_pump};
 use super::staff_change::StaffChange;
 use crate::db;
 use crate::db::fuel::prices::StationPricing;
 use crate::domain::formats::cnpj::Cnpj;
-use crate::error::{OrInvalidField, OrNotFound, Problem, Result};
+use crate::error::{OrInvalidField, OrNotFound, Problem, Result, convert_violation};
 use crate::schemas::audit::AuditAction;
 use crate::schemas::fuel::stations::{
     NewStationRequest, StaffStation, StationDetail, StationProfile, StationRequest,

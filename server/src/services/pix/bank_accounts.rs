@@ -1,13 +1,14 @@
 //! A recipient that the driver types in. No directory lists accounts, so only a Trecho account can
 //! be checked before the payment; another bank checks the document when the payment arrives.
 
-use super::directory::resolve_internal_account;
+use super::directory::{charge_miss, require_token, resolve_internal_account};
 use super::lookups::LookupContext;
 use crate::db;
 use crate::domain::account::BRANCH;
 use crate::domain::formats::end_to_end_id::Ispb;
+use crate::domain::formats::tax_id::TaxId;
 use crate::domain::pix::bank_account::{normalise_account_number, normalise_branch};
-use crate::domain::pix::tax_id::TaxId;
+use crate::domain::pix::lookup_bucket::LookupBucket;
 use crate::error::{OrInvalidField, Problem, Refusal, Result};
 use crate::gateway::client::Gateway;
 use crate::gateway::pix::find_bank;
@@ -59,12 +60,15 @@ pub(super) async fn resolve_account(
         return Ok(Destination::new(account, None));
     }
     let mut connection = context.state.pool.acquire().await?;
+    // Account numbers are sequential, so unlimited guesses would give the name behind any CPF.
+    require_token(context, &mut connection, LookupBucket::Identifier).await?;
     let BankAccount { document, branch, account_number, .. } = account;
-    let account_id = db::pix::holders::find_account_id(&mut connection, &document, &account_number)
-        .await?
-        .filter(|_| branch == BRANCH)
-        .ok_or_else(|| {
-            ACCOUNT_NOT_FOUND.with_detail("no account matches branch, accountNumber and document")
-        })?;
+    let account_id =
+        db::pix::holders::find_account_id(&mut connection, &document, &account_number).await?;
+    let Some(account_id) = account_id.filter(|_| branch == BRANCH) else {
+        charge_miss(context, &mut connection, LookupBucket::Identifier).await?;
+        let detail = "no account matches branch, accountNumber and document";
+        return Err(ACCOUNT_NOT_FOUND.with_detail(detail).into());
+    };
     resolve_internal_account(context, &mut connection, account_id).await
 }

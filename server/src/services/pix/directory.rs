@@ -8,6 +8,7 @@ use crate::db;
 use crate::db::pix::lookup_buckets::{acquire_token, add_tokens};
 use crate::domain::formats::pix_key::PixKey;
 use crate::domain::pix::lookup_bucket::{LOOKUP_COST, LookupBucket, MISS_COST};
+use crate::domain::time::count_seconds_until;
 use crate::error::{Problem, Refusal, Result};
 use crate::gateway::pix::{KeyLookup, look_up_key};
 use crate::schemas::pix::destination::Destination;
@@ -47,7 +48,7 @@ pub(super) async fn resolve_internal_account(
 }
 
 async fn resolve_external_key(context: &LookupContext<'_>, key: &PixKey) -> Result<Destination> {
-    let LookupContext { state, account_id, origin } = context;
+    let LookupContext { state, origin, .. } = context;
     let lookup = KeyLookup { key_type: key.key_type(), key: key.as_str(), origin };
     // The directory still lists a key that a driver removed until a job deregisters it.
     let recipient = look_up_key(&state.gateway, &lookup)
@@ -56,9 +57,7 @@ async fn resolve_external_key(context: &LookupContext<'_>, key: &PixKey) -> Resu
     if let Some(recipient) = recipient {
         return Ok(Destination::new(recipient, None));
     }
-    let mut connection = state.pool.acquire().await?;
-    add_tokens(&mut connection, *account_id, key.key_type().into(), LOOKUP_COST - MISS_COST)
-        .await?;
+    charge_miss(context, &mut *state.pool.acquire().await?, key.key_type().into()).await?;
     Err(KEY_NOT_FOUND.with_detail("the directory has no such key").into())
 }
 
@@ -73,9 +72,18 @@ pub(super) async fn require_token(
     else {
         return Ok(());
     };
-    let seconds = retry_at.duration_since(current_time).as_secs_f64().ceil().max(1.0);
-    let minutes = (seconds / 60.0).ceil();
-    Err(Problem::from_rate_limit(seconds as i64, format!("lookup bucket {bucket:?} is empty"))
+    let seconds = count_seconds_until(retry_at, current_time).max(1);
+    let minutes = seconds.div_ceil(60);
+    Err(Problem::from_rate_limit(seconds.into(), format!("lookup bucket {bucket:?} is empty"))
         .with_title(format!("Você consultou muitas chaves. Tente de novo em {minutes} min."))
         .into())
+}
+
+/// Charges the rest of the cost of a lookup that found no account.
+pub(super) async fn charge_miss(
+    context: &LookupContext<'_>,
+    connection: &mut PgConnection,
+    bucket: LookupBucket,
+) -> Result<()> {
+    Ok(add_tokens(connection, context.account_id, bucket, LOOKUP_COST - MISS_COST).await?)
 }

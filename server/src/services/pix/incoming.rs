@@ -5,9 +5,9 @@ use crate::db;
 use crate::db::pix::incoming::EVENT_TYPE;
 use crate::db::webhook_decisions::claim_decision;
 use crate::domain::cents::Cents;
+use crate::domain::formats::tax_id::mask_document;
 use crate::domain::formats::text::clean_single_line;
 use crate::domain::ledger::{Direction, TransactionStatus};
-use crate::domain::pix::tax_id::mask_document;
 use crate::error::{MALFORMED_REQUEST, Result, require_valid_amount};
 use crate::schemas::payments::{PaymentResult, PaymentStatus};
 use crate::schemas::pix::incoming::{

@@ -4,8 +4,8 @@ use uuid::Uuid;
 
 use crate::db;
 use crate::domain::cents::Cents;
+use crate::domain::formats::tax_id::is_individual;
 use crate::domain::pix::limits::{LimitIncrease, LimitPeriod, LimitSetting, MAX_LIMIT};
-use crate::domain::pix::tax_id::is_individual;
 use crate::error::{Problem, Refusal, Result};
 use crate::schemas::pix::destination::BankAccount;
 use crate::schemas::pix::limits::{PixLimit, PixLimitChange, PixLimits};

@@ -8,6 +8,7 @@ use super::codes::resolve_code;
 use super::directory::resolve_key;
 use super::limits::get_lowest_limit;
 use crate::db;
+use crate::domain::account::KycStatus;
 use crate::domain::formats::br_code::decode_br_code;
 use crate::domain::formats::end_to_end_id::EndToEndId;
 use crate::domain::formats::pix_key::PixKey;
@@ -17,6 +18,7 @@ use crate::schemas::pix::destination::Destination;
 use crate::schemas::pix::lookups::{
     KeyLookupQuery, PixAccountLookupRequest, PixAccountNumber, PixLookup,
 };
+use crate::services::ledger::ACCOUNT_NOT_ACTIVE;
 use crate::state::AppState;
 
 const LOOKUP_LIFETIME: SignedDuration = SignedDuration::from_mins(15);
@@ -82,8 +84,13 @@ pub async fn delete_expired_lookups(state: &AppState) -> Result<usize> {
     Ok(db::pix::lookups::delete_expired_lookups(&mut connection, state.clock.now()).await?)
 }
 
+/// A lookup reveals a name and is made under the payer's CPF, so it needs a checked identity.
 async fn load_context(state: &AppState, account_id: Uuid) -> Result<LookupContext<'_>> {
     let payer = db::pix::holders::get_holder(&mut *state.pool.acquire().await?, account_id).await?;
+    if payer.kyc_status != KycStatus::Approved {
+        let detail = format!("kyc_status is {:?}, expected Approved", payer.kyc_status);
+        return Err(ACCOUNT_NOT_ACTIVE.with_detail(detail).into());
+    }
     let end_to_end_id =
         EndToEndId::generate_for_payment(&state.config.institution_ispb, state.clock.now());
     let origin = LookupOrigin { payer_cpf: payer.cpf, end_to_end_id };

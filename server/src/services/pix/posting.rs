@@ -3,11 +3,12 @@
 use crate::domain::cents::Cents;
 use crate::domain::formats::text::clean_single_line;
 use crate::domain::ledger::{Direction, SystemAccount, TransactionType};
-use crate::error::{AppError, Problem, Refusal, Result, is_constraint_violation};
+use crate::error::{AppError, Refusal, Result, is_constraint_violation};
 use crate::schemas::notifications::{NewNotification, NotificationCategory, NotificationSubject};
 use crate::schemas::transaction::{Counterparty, Transaction};
 use crate::services::ledger::{self, LockedAccount, NewTransaction};
 use crate::services::notifications::notify_driver;
+use crate::services::text_input::require_max_length;
 use crate::services::unit_of_work::UnitOfWork;
 
 const MAX_MESSAGE_LENGTH: usize = 140;
@@ -49,12 +50,11 @@ impl PixDetails {
 
 /// Returns the driver's `message` as one line, or refuses it if it exceeds what PIX carries.
 pub(super) fn parse_message(message: Option<&str>) -> Result<String> {
-    let message = clean_single_line(message.unwrap_or_default());
-    if message.chars().count() > MAX_MESSAGE_LENGTH {
-        let title = format!("A mensagem pode ter até {MAX_MESSAGE_LENGTH} caracteres.");
-        return Err(Problem::from_invalid_field("message", title).into());
-    }
-    Ok(message)
+    require_max_length(
+        "message",
+        clean_single_line(message.unwrap_or_default()),
+        MAX_MESSAGE_LENGTH,
+    )
 }
 
 /// Posts a received transfer or refund, and notifies the driver.

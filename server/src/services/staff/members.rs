@@ -33,7 +33,7 @@ pub fn normalise_member(member: &NewStaffMember) -> Result<NewStaffMember> {
     })
 }
 
-pub async fn get_member(connection: &mut PgConnection, staff_id: Uuid) -> Result<StaffMember> {
+async fn get_member(connection: &mut PgConnection, staff_id: Uuid) -> Result<StaffMember> {
     members::find_member(connection, staff_id).await?.or_not_found("staff member")
 }
 

@@ -7,6 +7,8 @@ use super::session::{SessionIdentity, SessionStage, StaffSession};
 use crate::db::staff::{members, sign_in_attempts};
 use crate::domain::formats::email::Email;
 use crate::domain::staff::normalise_password;
+use crate::domain::time::count_seconds_until;
+use crate::domain::verification_code::{CODE_LIFETIME, generate_code, normalise_code};
 use crate::error::{INVALID_TOKEN, OrInvalidField, Problem, Refusal, Result};
 use crate::schemas::audit::{AuditAction, NewAuditEntry};
 use crate::schemas::secret::Secret;
@@ -15,7 +17,6 @@ use crate::services::audit::record_audit_entry;
 use crate::services::unit_of_work::UnitOfWork;
 use crate::state::AppState;
 
-const CODE_LIFETIME: SignedDuration = SignedDuration::from_mins(10);
 /// Passwords and codes share this limit for each e-mail address. A completed sign-in resets it.
 const MAX_ATTEMPTS: i64 = 10;
 const ATTEMPT_WINDOW: SignedDuration = SignedDuration::from_mins(15);
@@ -36,7 +37,7 @@ pub async fn start_sign_in(
         .await?
         .ok_or_else(|| INCORRECT_CREDENTIALS.with_detail("email and password do not match"))?;
 
-    let code = format!("{:06}", rand::random_range(0..1_000_000));
+    let code = generate_code();
     let text = format!(
         "{code}\n\nEste é o seu código para entrar no Trecho Operações. Ele vale por {} minutos.\n\
          Se não foi você que pediu, alguém sabe a sua senha: troque-a e avise um administrador.",
@@ -125,14 +126,13 @@ async fn consume_attempt(state: &AppState, email: &str) -> Result<()> {
         sign_in_attempts::increment_attempts(&mut connection, email, ATTEMPT_WINDOW, current_time)
             .await?;
     if window.attempt_count > MAX_ATTEMPTS {
-        let retry_after = current_time.duration_until(window.window_ends_at.to_jiff());
+        let seconds = count_seconds_until(window.window_ends_at.to_jiff(), current_time);
         let detail = format!("attempt_count {} exceeds {MAX_ATTEMPTS}", window.attempt_count);
-        return Err(Problem::from_rate_limit(retry_after.as_secs(), detail).into());
+        return Err(Problem::from_rate_limit(seconds.into(), detail).into());
     }
     Ok(())
 }
 
 fn hash_code(state: &AppState, typed_code: &str) -> Vec<u8> {
-    let digits: String = typed_code.chars().filter(char::is_ascii_digit).collect();
-    state.keyed_hasher.hash_value("staff_sign_in_code", digits)
+    state.keyed_hasher.hash_value("staff_sign_in_code", normalise_code(typed_code))
 }

@@ -7,9 +7,10 @@ use crate::db::statement::postings::list_balances_before;
 use crate::domain::statement::period::get_day_end;
 use crate::domain::statement::search::StatementSearch;
 use crate::domain::time::get_brasilia_date;
-use crate::error::{Problem, Result};
+use crate::error::Result;
 use crate::schemas::statement::page::{StatementDay, StatementPage, StatementQuery};
 use crate::schemas::transaction::Transaction;
+use crate::services::text_input::require_max_length;
 
 const MAX_QUERY_LENGTH: usize = 200;
 
@@ -19,11 +20,8 @@ pub async fn load_statement_page(
     account_id: Uuid,
     query: StatementQuery,
 ) -> Result<StatementPage> {
-    let search_input = query.query.unwrap_or_default();
-    if search_input.chars().count() > MAX_QUERY_LENGTH {
-        let message = format!("A busca pode ter até {MAX_QUERY_LENGTH} caracteres.");
-        return Err(Problem::from_invalid_field("query", message).into());
-    }
+    let search_input =
+        require_max_length("query", query.query.unwrap_or_default(), MAX_QUERY_LENGTH)?;
     let criteria = StatementCriteria {
         filter: query.filter,
         search: StatementSearch::parse(&search_input),

@@ -3,9 +3,9 @@ use std::process::Output;
 use serde_json::json;
 use sqlx::PgPool;
 use tempfile::NamedTempFile;
-use tokio::process::Command;
 
 use crate::support::app::TestApp;
+use crate::support::process::build_command;
 
 const TABLE: &str = "first_cep,last_cep,city,district,street
 01000-000,05999-999,São Paulo,,
@@ -15,13 +15,7 @@ const TABLE: &str = "first_cep,last_cep,city,district,street
 async fn import_postal_codes(app: &TestApp, table: impl AsRef<[u8]>) -> Output {
     let file = NamedTempFile::new().unwrap();
     std::fs::write(&file, table).unwrap();
-    Command::new(env!("CARGO_BIN_EXE_trecho-server"))
-        .arg("import-postal-codes")
-        .arg(file.path())
-        .env("DATABASE_URL", &app.settings["DATABASE_URL"])
-        .output()
-        .await
-        .unwrap()
+    build_command(app, "import-postal-codes").arg(file.path()).output().await.unwrap()
 }
 
 #[sqlx::test]

@@ -1,8 +1,5 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
-use trecho_server::domain::cents::Cents;
-use trecho_server::domain::ledger::{Direction, SystemAccount, TransactionType};
-use trecho_server::services::ledger::{self, NewTransaction};
 
 use crate::support::app::TestApp;
 use crate::support::client::{ApiClient, ApiResponse};
@@ -45,10 +42,7 @@ async fn closure_frees_cpf_and_contacts(pool: PgPool) {
 async fn balance_and_holds_block_closure(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver_with_balance(10_000).await;
-    app.change_account(&driver, async |work, account| {
-        ledger::create_hold(work, account, Cents(9_999)).await
-    })
-    .await;
+    app.create_hold(&driver, 9_999).await;
 
     assert_blockers(
         &driver,
@@ -61,16 +55,7 @@ async fn balance_and_holds_block_closure(pool: PgPool) {
 async fn receivable_blocks_closure(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver().await;
-    let debit = NewTransaction::new(
-        TransactionType::Card,
-        Direction::Out,
-        Cents(2_500),
-        SystemAccount::CARD,
-    );
-    app.change_account(&driver, async |work, account| {
-        ledger::post_forced_debit(work, account, debit).await
-    })
-    .await;
+    app.force_debit(&driver, 2_500).await;
 
     assert_blockers(&driver, json!([{ "kind": "receivable", "amountCents": 2_500 }])).await;
 }

@@ -5,6 +5,7 @@ mod inactive_accounts;
 mod notifications;
 mod onboarding;
 mod photos;
+mod pin_lock;
 mod pin_recovery;
 mod profile;
 mod push;

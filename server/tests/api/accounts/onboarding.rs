@@ -213,3 +213,13 @@ async fn terms_do_not_mention_credit(pool: PgPool) {
 
     assert!(!text.contains("crédit") && !text.contains("credit"));
 }
+
+#[sqlx::test]
+async fn application_can_be_submitted_a_week_after_its_codes(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let applicant = app.create_applicant().await;
+
+    app.advance_clock(SignedDuration::from_hours(7 * 24));
+
+    assert_eq!(applicant.submit_application().await.status, 200);
+}

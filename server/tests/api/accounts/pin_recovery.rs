@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use crate::support::accounts::build_png;
 use crate::support::app::TestApp;
 use crate::support::client::{ApiClient, ApiResponse};
-use crate::support::driver::{INCORRECT_PIN, PIN};
+use crate::support::driver::PIN;
 
 const NEW_PIN: &str = "730418";
 
@@ -45,7 +45,7 @@ async fn recovery_clears_three_lockouts(pool: PgPool) {
     let driver = app.create_driver().await;
     for _ in 0..3 {
         app.advance_clock(SignedDuration::from_mins(30));
-        join_all((0..5).map(|_| driver.submit_pin(INCORRECT_PIN))).await;
+        driver.lock_pin().await;
     }
     obtain_approved_recovery(&app, &driver).await;
 
@@ -143,4 +143,27 @@ async fn unused_approval_lapses_after_seven_days(pool: PgPool) {
 
     complete_recovery(&driver, NEW_PIN).await.assert_problem(409, "recovery_not_approved");
     assert_eq!(request_recovery(&driver).await["status"], "pending");
+}
+
+#[sqlx::test]
+async fn session_waits_days_for_staff_decision(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let session = app.open_limited_session(&app.create_driver().await.phone).await;
+    request_recovery(&session).await;
+
+    app.advance_clock(SignedDuration::from_hours(3 * 24));
+    app.create_analyst().await.approve_oldest_review().await;
+
+    assert_eq!(complete_recovery(&session, NEW_PIN).await.status, 200);
+}
+
+#[sqlx::test]
+async fn unapproved_recovery_does_not_confirm_birth_date(pool: PgPool) {
+    const BIRTH_DATE_PIN: &str = "140384";
+    let app = TestApp::new(pool).await;
+    let session = app.open_limited_session(&app.create_driver().await.phone).await;
+
+    let response = complete_recovery(&session, BIRTH_DATE_PIN).await;
+
+    response.assert_problem(409, "recovery_not_approved");
 }

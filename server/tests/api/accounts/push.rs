@@ -103,3 +103,15 @@ async fn device_token_moves_to_its_new_account(pool: PgPool) {
 
     assert_eq!(count_pushes(&app).await, 0);
 }
+
+#[sqlx::test]
+async fn idle_timeout_ends_registration(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let driver = create_registered_driver(&app).await;
+    app.advance_clock(SignedDuration::from_hours(91 * 24));
+    app.run_due_jobs().await;
+
+    create_notification(&app, &driver, "Pix recebido").await;
+
+    assert_eq!(count_pushes(&app).await, 0);
+}

@@ -7,6 +7,7 @@ use wiremock::ResponseTemplate;
 use crate::support::accounts::{APPLICANT_EMAIL as EMAIL, APPLICANT_PHONE as PHONE};
 use crate::support::app::TestApp;
 use crate::support::client::ApiClient;
+use crate::support::smtp::UNKNOWN_MAILBOX;
 
 /// Seven digits, so that it never equals the random code.
 const INCORRECT_CODE: &str = "0000000";
@@ -154,6 +155,15 @@ async fn failed_delivery_does_not_delay_retry(pool: PgPool) {
     app.mock_gateway("POST", "/sms", ResponseTemplate::new(204)).await;
 
     assert_eq!(app.client.request_sign_in_code(PHONE).await.status, 204);
+}
+
+#[sqlx::test]
+async fn rejected_mailbox_is_named_as_the_cause(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    let response = app.client.request_sign_in_code(UNKNOWN_MAILBOX).await;
+
+    assert_eq!(response.body["title"], "Não conseguimos enviar o e-mail. Confira o endereço.");
 }
 
 #[sqlx::test]

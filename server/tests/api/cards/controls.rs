@@ -26,13 +26,6 @@ async fn call_route(
     send_request(driver.build_request(method, path).json(&body)).await
 }
 
-async fn lock_pin(driver: &TestDriver, card_id: Uuid) {
-    for route in PIN_ROUTES {
-        call_route(driver, route, card_id, INCORRECT_PIN).await;
-    }
-    assert!(driver.get_account().await.pin_locked_until.is_some());
-}
-
 #[sqlx::test]
 async fn frozen_card_declines_purchase_and_withdrawal(pool: PgPool) {
     let app = TestApp::with_card_gateway(pool).await;
@@ -64,7 +57,7 @@ async fn unfreezing_takes_effect_without_gateway(pool: PgPool) {
 async fn freezing_works_during_pin_lock(pool: PgPool) {
     let app = TestApp::with_card_gateway(pool).await;
     let (driver, card_id) = app.create_cardholder(0).await;
-    lock_pin(&driver, card_id).await;
+    driver.lock_pin().await;
 
     assert_eq!(driver.freeze_card(card_id).await.assert_success()["status"], "frozen");
 }
@@ -73,7 +66,7 @@ async fn freezing_works_during_pin_lock(pool: PgPool) {
 async fn purchase_works_during_pin_lock(pool: PgPool) {
     let app = TestApp::with_card_gateway(pool).await;
     let (driver, card_id) = app.create_cardholder(10_000).await;
-    lock_pin(&driver, card_id).await;
+    driver.lock_pin().await;
 
     assert_eq!(app.build_purchase(card_id).send_authorisation(2_000).await["approved"], true);
 }

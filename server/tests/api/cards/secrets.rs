@@ -3,14 +3,13 @@
 use regex::Regex;
 use serde_json::json;
 use sqlx::{AssertSqlSafe, PgPool};
-use tokio::io::AsyncReadExt;
 use uuid::Uuid;
 
-use crate::platform::process::spawn_server;
 use crate::support::app::TestApp;
 use crate::support::cards::{CARD_NUMBER, CARD_PIN};
 use crate::support::client::ApiClient;
 use crate::support::gateway::respond_with_json;
+use crate::support::process::capture_log;
 
 /// Calls each route that handles a secret, also with gateway responses that misplace the number.
 async fn exchange_secrets(app: &TestApp, session: &ApiClient, virtual_id: Uuid) {
@@ -68,16 +67,12 @@ async fn debug_log_has_no_card_number_or_card_pin(pool: PgPool) {
     // The child process checks the session against the system clock.
     app.set_clock(&jiff::Timestamp::now().to_string());
     let (driver, card_id) = app.create_cardholder(0).await;
-    let (mut child, client) = spawn_server(&app).await;
-    let (mut stdout, mut log) = (child.stdout.take().unwrap(), Vec::new());
 
-    let (read_result, ()) = tokio::join!(stdout.read_to_end(&mut log), async {
-        exchange_secrets(&app, &client.with_token(&driver.token), card_id).await;
-        child.kill().await.unwrap();
-    });
+    let ((), log) = capture_log(&mut app, async |app| {
+        exchange_secrets(app, &app.client.with_token(&driver.token), card_id).await;
+    })
+    .await;
 
-    read_result.unwrap();
-    let log = String::from_utf8_lossy(&log);
-    assert!(log.contains("/card/details") && log.contains("card issuance failed"));
+    assert!(log.contains("/card/details") && log.contains("last4 has 16 bytes"));
     assert_no_secret(&log);
 }

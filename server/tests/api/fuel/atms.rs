@@ -1,10 +1,10 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
-use tokio::process::Command;
 use uuid::Uuid;
 
 use crate::support::app::TestApp;
 use crate::support::fuel::{build_location, list_field};
+use crate::support::process::build_command;
 use crate::support::staff::TestStaff;
 
 async fn create_atm(staff: &TestStaff, overrides: Value) -> Uuid {
@@ -83,8 +83,7 @@ async fn export_locations_prints_active_stations_and_atms(pool: PgPool) {
     app.create_station_with(&admin, json!({ "dieselS10Cents": null })).await;
     let atm_id = create_atm(&admin, json!({})).await;
 
-    let mut command = Command::new(env!("CARGO_BIN_EXE_trecho-server"));
-    let output = command.arg("export-locations").envs(&app.settings).output().await.unwrap();
+    let output = build_command(&app, "export-locations").output().await.unwrap();
 
     let snapshot: Value = serde_json::from_slice(&output.stdout).unwrap();
     assert_eq!(list_field(&snapshot["stations"], "id"), json!([station.id]));

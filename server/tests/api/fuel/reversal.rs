@@ -2,8 +2,7 @@ use jiff::SignedDuration;
 use serde_json::json;
 use sqlx::PgPool;
 use trecho_server::domain::cents::Cents;
-use trecho_server::domain::ledger::{Direction, SystemAccount, TransactionStatus, TransactionType};
-use trecho_server::services::ledger::{NewTransaction, post_forced_debit};
+use trecho_server::domain::ledger::{TransactionStatus, TransactionType};
 
 use crate::support::app::TestApp;
 use crate::support::fuel::{ANY_SETTLEMENT, Settlement};
@@ -66,16 +65,7 @@ async fn reversal_succeeds_when_receivable_absorbs_refund(pool: PgPool) {
         .await;
     app.advance_clock(SignedDuration::from_hours(2));
     app.run_due_jobs().await;
-    let debit = NewTransaction::new(
-        TransactionType::Card,
-        Direction::Out,
-        Cents(150_000),
-        SystemAccount::CARD,
-    );
-    app.change_account(&driver, async |work, account| {
-        post_forced_debit(work, account, debit).await
-    })
-    .await;
+    app.force_debit(&driver, 150_000).await;
 
     station.reverse_order(&order).await.assert_success();
 

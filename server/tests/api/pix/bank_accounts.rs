@@ -103,3 +103,17 @@ async fn trecho_account_with_another_cpf_is_not_found(pool: PgPool) {
 
     response.assert_problem(404, "recipient_account_not_found");
 }
+
+#[sqlx::test]
+async fn five_unknown_trecho_accounts_empty_the_lookup_bucket(pool: PgPool) {
+    let app = start_with_banks(pool).await;
+    let driver = app.create_driver().await;
+    let account = build_trecho_account("10000099", PERSON_CPF);
+    for _ in 0..5 {
+        assert_eq!(driver.post("/pix/accounts/lookup", account.clone()).await.status, 404);
+    }
+
+    let response = driver.post("/pix/accounts/lookup", account).await;
+
+    response.assert_problem(429, "rate_limited");
+}

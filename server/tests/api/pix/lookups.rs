@@ -85,3 +85,14 @@ async fn lookup_requires_a_session(pool: PgPool) {
 
     response.assert_problem(401, "invalid_token");
 }
+
+#[sqlx::test]
+async fn applicant_in_review_cannot_look_up_names(pool: PgPool) {
+    let app = TestApp::with_pix_gateway(pool).await;
+    let applicant = app.create_pending_applicant().await;
+
+    let response = applicant.get("/pix/keys/lookup?key=joao@example.com").await;
+
+    response.assert_problem(403, "account_not_active");
+    assert!(app.list_gateway_requests("/pix/key-lookups").await.is_empty());
+}

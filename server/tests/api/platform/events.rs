@@ -48,3 +48,15 @@ async fn commit_sends_event_to_stream_on_other_replica(pool: PgPool) {
 
     assert_eq!(stream.chunk().await.unwrap().unwrap(), CHANGED_EVENT);
 }
+
+#[sqlx::test]
+async fn stream_ends_with_its_session(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let driver = app.create_driver().await;
+    let stream = open_event_stream(&driver).await;
+
+    app.open_full_session(&driver.phone).await;
+
+    // A stream that stayed open would end in the client's timeout error.
+    assert!(stream.text().await.is_ok());
+}

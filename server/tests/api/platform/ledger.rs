@@ -1,36 +1,15 @@
 use jiff::SignedDuration;
 use sqlx::PgPool;
 use trecho_server::domain::cents::Cents;
-use trecho_server::domain::ledger::{Direction, SystemAccount, TransactionType};
-use trecho_server::services::ledger::{self, NewTransaction};
+use trecho_server::services::ledger;
 use uuid::Uuid;
 
 use crate::support::app::TestApp;
 use crate::support::driver::TestDriver;
 
-async fn create_hold(app: &TestApp, driver: &TestDriver, amount_cents: i64) -> Uuid {
-    app.change_account(driver, async |work, account| {
-        ledger::create_hold(work, account, Cents(amount_cents)).await
-    })
-    .await
-}
-
 async fn release_hold(app: &TestApp, driver: &TestDriver, hold_id: Uuid) {
     app.change_account(driver, async |work, account| {
         ledger::release_hold(work, account, hold_id).await
-    })
-    .await;
-}
-
-async fn force_debit(app: &TestApp, driver: &TestDriver, amount_cents: i64) {
-    let debit = NewTransaction::new(
-        TransactionType::Card,
-        Direction::Out,
-        Cents(amount_cents),
-        SystemAccount::CARD,
-    );
-    app.change_account(driver, async |work, account| {
-        ledger::post_forced_debit(work, account, debit).await
     })
     .await;
 }
@@ -52,7 +31,7 @@ async fn hold_reduces_available_balance_only(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver_with_balance(10_000).await;
 
-    create_hold(&app, &driver, 3_000).await;
+    app.create_hold(&driver, 3_000).await;
 
     let account = driver.get_account().await;
     assert_eq!((account.balance_cents, account.available_cents), (Cents(10_000), Cents(7_000)));
@@ -63,7 +42,7 @@ async fn forced_debit_above_available_balance_becomes_receivable(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver_with_balance(10_000).await;
 
-    force_debit(&app, &driver, 12_500).await;
+    app.force_debit(&driver, 12_500).await;
 
     let account = driver.get_account().await;
     assert_eq!((account.balance_cents, account.receivable_cents), (Cents(0), Cents(2_500)));
@@ -73,7 +52,7 @@ async fn forced_debit_above_available_balance_becomes_receivable(pool: PgPool) {
 async fn credit_repays_receivable_first(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver().await;
-    force_debit(&app, &driver, 2_500).await;
+    app.force_debit(&driver, 2_500).await;
 
     app.credit_driver(&driver, 4_000).await;
 
@@ -86,8 +65,8 @@ async fn credit_repays_receivable_first(pool: PgPool) {
 async fn released_hold_repays_receivable(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver_with_balance(10_000).await;
-    let hold_id = create_hold(&app, &driver, 10_000).await;
-    force_debit(&app, &driver, 2_500).await;
+    let hold_id = app.create_hold(&driver, 10_000).await;
+    app.force_debit(&driver, 2_500).await;
 
     release_hold(&app, &driver, hold_id).await;
 
@@ -134,7 +113,7 @@ async fn database_refuses_fee(pool: PgPool) {
 async fn database_refuses_second_end_of_hold(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let driver = app.create_driver_with_balance(100).await;
-    release_hold(&app, &driver, create_hold(&app, &driver, 100).await).await;
+    release_hold(&app, &driver, app.create_hold(&driver, 100).await).await;
 
     assert_sql_refused(&app, "UPDATE holds SET status = 'captured'", "not allowed").await;
 }

@@ -1,13 +1,13 @@
 use regex::Regex;
 use serde_json::Value;
 use sqlx::PgPool;
-use tokio::io::AsyncReadExt;
 
-use super::process::spawn_server;
 use crate::support::app::TestApp;
 use crate::support::client::ApiResponse;
 use crate::support::driver::PIN;
 use crate::support::pix::PERSON_CPF;
+use crate::support::process::capture_log;
+use crate::support::smtp::UNKNOWN_MAILBOX;
 
 const SECRET_SETTINGS: [&str; 6] = [
     "DATABASE_URL",
@@ -17,23 +17,6 @@ const SECRET_SETTINGS: [&str; 6] = [
     "PIN_PEPPER",
     "TOKEN_SECRET",
 ];
-
-/// Runs `send_requests` against the shipped binary. Returns its result and the binary's stdout.
-async fn capture_log<T>(
-    app: &mut TestApp,
-    send_requests: impl AsyncFnOnce(&TestApp) -> T,
-) -> (T, String) {
-    let (mut child, client) = spawn_server(app).await;
-    app.client = client;
-    let (mut stdout, mut log) = (child.stdout.take().unwrap(), Vec::new());
-    let (read_result, result) = tokio::join!(stdout.read_to_end(&mut log), async {
-        let result = send_requests(app).await;
-        child.kill().await.unwrap();
-        result
-    });
-    read_result.unwrap();
-    (result, String::from_utf8_lossy(&log).into_owned())
-}
 
 fn list_request_entries(log: &str, response: &ApiResponse) -> Vec<Value> {
     let request_id = response.headers["x-request-id"].to_str().unwrap();
@@ -97,4 +80,15 @@ async fn debug_log_of_sign_in_and_payment_has_no_secret(pool: PgPool) {
         let pattern = Regex::new(&format!(r"[^\w.]{}\W", regex::escape(secret))).unwrap();
         assert_eq!(log.lines().find(|line| pattern.is_match(line)), None);
     }
+}
+
+#[sqlx::test]
+async fn smtp_rejection_is_logged_without_recipient(pool: PgPool) {
+    let mut app = TestApp::new(pool).await;
+
+    let (_, log) =
+        capture_log(&mut app, async |app| app.client.request_sign_in_code(UNKNOWN_MAILBOX).await)
+            .await;
+
+    assert!(log.contains(r#""status":"550""#) && !log.contains(UNKNOWN_MAILBOX), "{log}");
 }

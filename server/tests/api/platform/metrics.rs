@@ -4,10 +4,10 @@ use jiff::{SignedDuration, Timestamp};
 use sqlx::PgPool;
 use trecho_server::jobs::list_jobs;
 
-use super::process::spawn_server_with_metrics;
 use crate::support::app::TestApp;
 use crate::support::client::{ApiClient, TEST_TIMEOUT};
 use crate::support::pix::PERSON_KEY;
+use crate::support::process::spawn_server_with_metrics;
 
 const SCRAPE_INTERVAL: Duration = Duration::from_millis(50);
 

@@ -1,3 +1,4 @@
+mod access_control;
 mod events;
 mod http;
 mod key_resolution;
@@ -5,7 +6,7 @@ mod ledger;
 mod logs;
 mod metrics;
 mod openapi;
-pub mod process;
+mod process;
 mod security_headers;
 mod trusted_proxies;
 mod workers;

@@ -1,44 +1,13 @@
-//! Runs the shipped binary as a child process.
+//! The shipped binary's startup, shutdown and subcommands.
 
-use std::process::Stdio;
-
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
-use tokio::io::{AsyncBufReadExt, BufReader};
-use tokio::process::{Child, Command};
+use tokio::process::Command;
 
 use super::events::open_event_stream;
 use crate::support::app::TestApp;
 use crate::support::client::{ApiClient, TEST_TIMEOUT};
-
-fn build_command(app: &TestApp, subcommand: &str) -> Command {
-    let mut command = Command::new(env!("CARGO_BIN_EXE_trecho-server"));
-    command.arg(subcommand).env_clear().envs(&app.settings).env("API_PORT", "0").kill_on_drop(true);
-    command
-}
-
-pub async fn spawn_server(app: &TestApp) -> (Child, ApiClient) {
-    let (child, client, _) = spawn_server_with_metrics(app).await;
-    (child, client)
-}
-
-/// Returns the process, a client of its API port and a client of its metrics port.
-pub async fn spawn_server_with_metrics(app: &TestApp) -> (Child, ApiClient, ApiClient) {
-    let mut child = build_command(app, "serve")
-        .env("METRICS_PORT", "0")
-        .stdout(Stdio::piped())
-        .spawn()
-        .unwrap();
-    let mut log_lines = BufReader::new(child.stdout.as_mut().unwrap()).lines();
-    loop {
-        let entry: Value = log_lines.next_line().await.unwrap().unwrap().parse().unwrap();
-        if entry["message"] == "listening" {
-            let [client, metrics_client] = ["address", "metrics_address"]
-                .map(|field| ApiClient::new(entry[field].as_str().unwrap().parse().unwrap()));
-            return (child, client, metrics_client);
-        }
-    }
-}
+use crate::support::process::{build_command, spawn_server};
 
 #[sqlx::test]
 async fn sigterm_ends_open_stream_and_exits(pool: PgPool) {

@@ -1,50 +1,16 @@
 //! Walks every staff operation in the OpenAPI document.
 
-use regex::Regex;
 use reqwest::Method;
-use serde_json::{Value, json};
 use sqlx::PgPool;
-use trecho_server::routes::openapi::build_openapi;
-use uuid::Uuid;
 
 use crate::support::app::TestApp;
-use crate::support::client::{ApiClient, ApiResponse, send_request};
+use crate::support::client::ApiClient;
+use crate::support::operations::{ApiOperation, list_operations};
 
-#[derive(Debug)]
-struct Operation {
-    method: Method,
-    path: String,
-    requires_admin: bool,
-}
-
-impl Operation {
-    /// Sends an empty body, with an unknown id for each path parameter.
-    async fn call_as(&self, client: &ApiClient) -> ApiResponse {
-        let path =
-            Regex::new(r"\{[^}]+\}").unwrap().replace_all(&self.path, Uuid::nil().to_string());
-        send_request(client.build_request(self.method.clone(), &path).json(&json!({}))).await
-    }
-}
-
-fn list_staff_operations() -> Vec<Operation> {
-    let document = json!(build_openapi());
-    let paths = document["paths"].as_object().unwrap().iter();
-    let operations: Vec<_> = paths
-        .filter(|(path, _)| path.starts_with("/staff/") && !path.starts_with("/staff/auth/"))
-        .flat_map(|(path, item)| {
-            item.as_object().unwrap().iter().map(|(method, operation)| Operation {
-                method: method.to_uppercase().parse().unwrap(),
-                path: path.clone(),
-                requires_admin: list_required_roles(operation).contains(&json!("admin")),
-            })
-        })
-        .collect();
-    assert!(!operations.is_empty());
-    operations
-}
-
-fn list_required_roles(operation: &Value) -> &[Value] {
-    operation["security"][0]["staffCookie"].as_array().expect("operation requires staffCookie")
+fn list_staff_operations() -> Vec<ApiOperation> {
+    list_operations(|ApiOperation { path, .. }| {
+        path.starts_with("/staff/") && !path.starts_with("/staff/auth/")
+    })
 }
 
 #[sqlx::test]
@@ -68,7 +34,7 @@ async fn analyst_is_refused_on_exactly_the_documented_admin_routes(pool: PgPool)
 
     for operation in list_staff_operations() {
         let is_refused = operation.call_as(&analyst).await.body["code"] == "admin_required";
-        assert_eq!(is_refused, operation.requires_admin, "{operation:?}");
+        assert_eq!(is_refused, operation.requires_admin(), "{operation:?}");
     }
 }
 
@@ -93,6 +59,6 @@ fn staff_keys_contacts_reversals_adjustments_and_payouts_are_changed_only_by_adm
             .filter(|operation| operation.method != Method::GET && operation.path.contains(segment))
             .collect();
         assert!(!changes.is_empty(), "no operation has {segment}");
-        assert!(changes.iter().all(|operation| operation.requires_admin), "{changes:?}");
+        assert!(changes.iter().all(|operation| operation.requires_admin()), "{changes:?}");
     }
 }

@@ -2,7 +2,6 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use trecho_server::domain::cents::Cents;
 use trecho_server::schemas::adjustments::Adjustment;
-use trecho_server::services::ledger;
 use uuid::Uuid;
 
 use super::driver_tickets::create_report;
@@ -86,10 +85,7 @@ async fn debit_above_available_balance_stays_pending(pool: PgPool) {
     let (requester, approver) = (app.create_admin().await, app.create_admin().await);
     let driver = app.create_driver_with_balance(10_000).await;
     let adjustment_id = request_adjustment(&requester, &driver, "out", 3_000).await;
-    app.change_account(&driver, async |work, account| {
-        ledger::create_hold(work, account, Cents(7_001)).await
-    })
-    .await;
+    app.create_hold(&driver, 7_001).await;
 
     approve_adjustment(&approver, adjustment_id).await.assert_problem(422, "insufficient_funds");
 

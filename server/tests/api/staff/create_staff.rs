@@ -1,18 +1,16 @@
 use std::process::Output;
 
 use sqlx::PgPool;
-use tokio::process::Command;
 
 use crate::support::app::TestApp;
+use crate::support::process::build_command;
 
 const PASSWORD: &str = "primeira senha 364";
 
 async fn run_create_staff(app: &TestApp, password: &str, arguments: &[&str]) -> Output {
-    Command::new(env!("CARGO_BIN_EXE_trecho-server"))
-        .args(["create-staff", "--name", "Ana Souza", "--role", "admin"])
+    build_command(app, "create-staff")
+        .args(["--name", "Ana Souza", "--role", "admin"])
         .args(arguments)
-        .env_clear()
-        .envs(&app.settings)
         .env("STAFF_PASSWORD", password)
         .output()
         .await

@@ -20,6 +20,14 @@ async fn change_password(client: &ApiClient, current: &str, new: &str) -> ApiRes
         .await
 }
 
+async fn sign_in_with_temporary_password(app: &TestApp) -> (ApiClient, String) {
+    let member = json!({ "name": "Rui Lima", "email": "rui@trecho.example", "role": "analyst" });
+    let issued: IssuedStaffPassword =
+        app.create_admin().await.post("/staff/members", member).await.parse_body();
+    let client = app.sign_in_staff(&issued.member.email, &issued.temporary_password).await;
+    (client, issued.temporary_password)
+}
+
 #[sqlx::test]
 async fn added_member_signs_in_with_temporary_password(pool: PgPool) {
     let app = TestApp::new(pool).await;
@@ -32,6 +40,26 @@ async fn added_member_signs_in_with_temporary_password(pool: PgPool) {
     let member = client.get("/staff/me").await.assert_success();
     assert_eq!(member["name"], "Rui Lima");
     assert_eq!(member["hasTemporaryPassword"], true);
+}
+
+#[sqlx::test]
+async fn temporary_password_opens_no_data(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (client, _) = sign_in_with_temporary_password(&app).await;
+
+    for path in ["/staff/drivers", "/staff/identity-reviews"] {
+        client.get(path).await.assert_problem(403, "password_change_required");
+    }
+}
+
+#[sqlx::test]
+async fn replacing_temporary_password_grants_access(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let (client, temporary_password) = sign_in_with_temporary_password(&app).await;
+
+    let response = change_password(&client, &temporary_password, NEW_PASSWORD).await;
+
+    assert_eq!(client.with_cookie_from(&response).get("/staff/drivers").await.status, 200);
 }
 
 #[sqlx::test]

@@ -6,15 +6,11 @@ use super::app::TestApp;
 use super::client::{ApiResponse, send_request};
 use super::driver::{PIN, TestDriver};
 use super::gateway::respond_with_json;
+use super::json::merge_fields;
 
 /// One bank boleto of 148,750 centavos, due on Wednesday 2027-01-20, in its two forms.
 pub const BILL_LINE: &str = "34199.33084 40437.361252 09429.301774 7 16970000148750";
 pub const BILL_BARCODE: &str = "34197169700001487509330840437361250942930177";
-
-fn merge_fields(mut object: Value, fields: Value) -> Value {
-    object.as_object_mut().unwrap().extend(fields.as_object().unwrap().clone());
-    object
-}
 
 pub fn build_bill_payment(lookup: &Value) -> Value {
     json!({ "lookupId": lookup["lookupId"], "pin": PIN })

@@ -44,6 +44,14 @@ impl TestDriver {
     pub async fn get_account(&self) -> Account {
         self.get("/account").await.parse_body()
     }
+
+    /// Submits five incorrect PINs.
+    pub async fn lock_pin(&self) {
+        for _ in 0..4 {
+            self.submit_pin(INCORRECT_PIN).await.assert_problem(422, "incorrect_pin");
+        }
+        self.submit_pin(INCORRECT_PIN).await.assert_problem(423, "pin_locked");
+    }
 }
 
 impl TestApp {
@@ -105,6 +113,27 @@ impl TestApp {
             ledger::post_transaction(work, account, credit).await
         })
         .await
+    }
+
+    pub async fn create_hold(&self, driver: &TestDriver, amount_cents: i64) -> Uuid {
+        self.change_account(driver, async |work, account| {
+            ledger::create_hold(work, account, Cents(amount_cents)).await
+        })
+        .await
+    }
+
+    /// Posts a card debit. The part above the available balance becomes a receivable.
+    pub async fn force_debit(&self, driver: &TestDriver, amount_cents: i64) {
+        let debit = NewTransaction::new(
+            TransactionType::Card,
+            Direction::Out,
+            Cents(amount_cents),
+            SystemAccount::CARD,
+        );
+        self.change_account(driver, async |work, account| {
+            ledger::post_forced_debit(work, account, debit).await
+        })
+        .await;
     }
 
     /// Runs a ledger operation on the driver's locked account, and commits.

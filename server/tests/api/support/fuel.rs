@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::app::TestApp;
 use super::client::{ApiClient, ApiResponse};
 use super::driver::{PIN, TestDriver};
+use super::json::merge_fields;
 use super::staff::TestStaff;
 
 static STATION_COUNT: AtomicU32 = AtomicU32::new(1);
@@ -190,9 +191,4 @@ pub fn build_reservation(max_cents: i64) -> Value {
 /// Returns the array of each item's `field`.
 pub fn list_field(items: &Value, field: &str) -> Value {
     items.as_array().unwrap().iter().map(|item| item[field].clone()).collect()
-}
-
-fn merge_fields(mut object: Value, overrides: Value) -> Value {
-    object.as_object_mut().unwrap().extend(overrides.as_object().unwrap().clone());
-    object
 }

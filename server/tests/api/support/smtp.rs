@@ -3,7 +3,9 @@ use std::sync::{Arc, Mutex};
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
 
-/// An SMTP server that accepts every message.
+pub const UNKNOWN_MAILBOX: &str = "unknown@example.com";
+
+/// An SMTP server that accepts every recipient but `UNKNOWN_MAILBOX`.
 #[derive(Clone)]
 pub struct SmtpInbox {
     pub url: String,
@@ -42,6 +44,11 @@ impl SmtpInbox {
         let mut lines = BufReader::new(reader).lines();
         writer.write_all(b"220 ready\r\n").await?;
         while let Some(command) = lines.next_line().await? {
+            if command.contains(UNKNOWN_MAILBOX) {
+                let reply = format!("550 <{UNKNOWN_MAILBOX}>: user unknown\r\n");
+                writer.write_all(reply.as_bytes()).await?;
+                continue;
+            }
             if command == "DATA" {
                 writer.write_all(b"354 continue\r\n").await?;
                 let mut message = String::new();

@@ -9,7 +9,7 @@ mod search;
 mod tests;
 
 use jiff::civil::Date;
-use serde::{Deserialize, Serialize};
+use serde::Serialize;
 use utoipa::ToSchema;
 
 pub use self::error::BoletoError;
@@ -18,9 +18,8 @@ use crate::domain::cents::Cents;
 
 const BARCODE_LENGTH: usize = 44;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
-#[sqlx(type_name = "boleto_type", rename_all = "snake_case")]
 pub enum BoletoType {
     /// Issued through a bank (boleto bancário).
     Bank,

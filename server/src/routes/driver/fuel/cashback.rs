@@ -2,7 +2,7 @@ use axum::extract::State;
 use utoipa_axum::routes;
 
 use crate::db;
-use crate::domain::fuel::period::list_chart_months;
+use crate::domain::period::list_chart_months;
 use crate::error::Result;
 use crate::http::driver_auth::Driver;
 use crate::http::extract::{Json, Query};

@@ -1,5 +1,5 @@
 use axum::extract::State;
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
@@ -69,7 +69,7 @@ async fn delete_odometer_reading(
     State(state): State<AppState>,
     driver: Driver,
     Path(id): Path<Uuid>,
-) -> Result<StatusCode> {
+) -> Result<NoContent> {
     odometer::delete_reading(&state, driver.account_id, id).await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

@@ -1,5 +1,5 @@
 use axum::extract::State;
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use utoipa_axum::routes;
 
 use crate::db;
@@ -35,7 +35,7 @@ async fn save_truck(
 
 /// Delete the driver's truck
 #[utoipa::path(delete, path = "/truck", tag = "fuel", responses((status = NO_CONTENT)))]
-async fn delete_truck(State(state): State<AppState>, driver: Driver) -> Result<StatusCode> {
+async fn delete_truck(State(state): State<AppState>, driver: Driver) -> Result<NoContent> {
     db::fuel::trucks::delete_truck(&mut *state.pool.acquire().await?, driver.account_id).await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

@@ -61,7 +61,7 @@ async fn export_statement(
 
 fn render_csv(statement: &StatementExport) -> Response {
     let StatementExport { start_date, end_date, opening_balance, .. } = *statement;
-    let mut file = CsvFile::new(&statement.build_file_name("csv"), CSV_COLUMNS);
+    let mut file = CsvFile::new(statement.build_file_name("csv"), CSV_COLUMNS);
     file.add_row(build_balance_row(start_date, "Saldo inicial", opening_balance));
     for entry in &statement.entries {
         file.add_row([

@@ -1,5 +1,5 @@
 use axum::extract::State;
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
@@ -74,7 +74,7 @@ async fn delete_atm(
     State(state): State<AppState>,
     staff: Staff,
     Path(id): Path<Uuid>,
-) -> Result<StatusCode> {
+) -> Result<NoContent> {
     atms::delete_atm(&state, &StaffChange { staff_id: staff.id, reason: None }, id).await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

@@ -1,7 +1,7 @@
 mod atms;
 mod orders;
 mod payouts;
-pub mod reports;
+mod reports;
 mod station_settings;
 mod stations;
 

@@ -1,29 +1,24 @@
 //! A station's fill-ups and daily totals.
 
 use axum::extract::State;
-use jiff::{Timestamp, ToSpan};
-use jiff_sqlx::ToSqlx;
+use jiff::Timestamp;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::db;
 use crate::domain::fuel::order::{FuelOrderStatus, FuelType};
-use crate::domain::fuel::period::Period;
-use crate::domain::time::get_brasilia_date;
 use crate::error::{Problem, Result};
 use crate::http::csv::{CsvCell, CsvFile};
 use crate::http::extract::{Json, Path, Query};
 use crate::http::staff_auth::Staff;
 use crate::routes::ApiRouter;
 use crate::schemas::fuel::orders::FuelOrder;
-use crate::schemas::fuel::payouts::{StationDailyTotal, StationReportQuery};
+use crate::schemas::fuel::payouts::StationDailyTotal;
 use crate::schemas::pagination::{Cursor, PAGE_QUERY_LIMIT, Page, PageQuery};
+use crate::schemas::staff::report_period::ReportPeriodQuery;
 use crate::services::fuel::stations::get_station;
 use crate::state::AppState;
 
-const DEFAULT_DAY_COUNT: i32 = 30;
-const MAX_DAY_COUNT: i32 = 366;
-const MIN_YEAR: i16 = 2000;
 const MAX_CSV_ROW_COUNT: usize = 50_000;
 const FILL_UP_HEADERS: [&str; 9] = [
     "Data",
@@ -73,17 +68,17 @@ async fn list_station_fill_ups(
 
 /// Download a station's fill-ups
 #[utoipa::path(get, path = "/staff/stations/{id}/fill-ups.csv", tag = "staff",
-    params(StationReportQuery), responses((status = OK, content_type = "text/csv", body = String)))]
+    params(ReportPeriodQuery), responses((status = OK, content_type = "text/csv", body = String)))]
 async fn export_station_fill_ups(
     State(state): State<AppState>,
     _staff: Staff,
     Path(id): Path<Uuid>,
-    Query(query): Query<StationReportQuery>,
+    Query(query): Query<ReportPeriodQuery>,
 ) -> Result<CsvFile> {
-    let period = resolve_period(query, state.clock.now())?;
+    let period = query.resolve_period(state.clock.now())?;
     let mut connection = state.pool.acquire().await?;
     let station = get_station(&mut connection, id, state.clock.now()).await?;
-    let cursor = Cursor::new(period.end_time.to_sqlx(), Uuid::nil());
+    let cursor = Cursor::from_instant(period.end_time);
     let orders = db::fuel::orders::list_station_fill_ups(
         &mut connection,
         id,
@@ -106,28 +101,28 @@ async fn export_station_fill_ups(
 
 /// List what a station sold, is owed and was paid on each day, newest first
 #[utoipa::path(get, path = "/staff/stations/{id}/daily-totals", tag = "staff",
-    params(StationReportQuery), responses((status = OK, body = Page<StationDailyTotal>)))]
+    params(ReportPeriodQuery), responses((status = OK, body = Page<StationDailyTotal>)))]
 async fn list_station_daily_totals(
     State(state): State<AppState>,
     _staff: Staff,
     Path(id): Path<Uuid>,
-    Query(query): Query<StationReportQuery>,
+    Query(query): Query<ReportPeriodQuery>,
 ) -> Result<Json<Page<StationDailyTotal>>> {
-    let period = resolve_period(query, state.clock.now())?;
+    let period = query.resolve_period(state.clock.now())?;
     let mut connection = state.pool.acquire().await?;
     Ok(Json(db::fuel::payouts::list_daily_totals(&mut connection, id, period).await?.into()))
 }
 
 /// Download a station's daily totals
 #[utoipa::path(get, path = "/staff/stations/{id}/daily-totals.csv", tag = "staff",
-    params(StationReportQuery), responses((status = OK, content_type = "text/csv", body = String)))]
+    params(ReportPeriodQuery), responses((status = OK, content_type = "text/csv", body = String)))]
 async fn export_station_daily_totals(
     State(state): State<AppState>,
     _staff: Staff,
     Path(id): Path<Uuid>,
-    Query(query): Query<StationReportQuery>,
+    Query(query): Query<ReportPeriodQuery>,
 ) -> Result<CsvFile> {
-    let period = resolve_period(query, state.clock.now())?;
+    let period = query.resolve_period(state.clock.now())?;
     let mut connection = state.pool.acquire().await?;
     let station = get_station(&mut connection, id, state.clock.now()).await?;
     let totals = db::fuel::payouts::list_daily_totals(&mut connection, id, period).await?;
@@ -145,21 +140,6 @@ async fn export_station_daily_totals(
         ]);
     }
     Ok(file)
-}
-
-pub fn resolve_period(query: StationReportQuery, current_time: Timestamp) -> Result<Period> {
-    let last_day = query.to.unwrap_or_else(|| get_brasilia_date(current_time));
-    let first_day =
-        query.from.unwrap_or_else(|| last_day.saturating_sub((DEFAULT_DAY_COUNT - 1).days()));
-    if first_day.year() < MIN_YEAR || first_day > last_day {
-        let message = "A data inicial deve ser de 2000 em diante e não passar da data final.";
-        return Err(Problem::from_invalid_field("from", message).into());
-    }
-    let day_count = (last_day - first_day).get_days() + 1;
-    if day_count > MAX_DAY_COUNT {
-        return Err(Problem::from_invalid_field("from", "Escolha no máximo 366 dias.").into());
-    }
-    Ok(Period::new(first_day, day_count.days()))
 }
 
 fn add_fill_up_row(file: &mut CsvFile, order: &FuelOrder) {

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use crate::db;
 use crate::error::Result;
 use crate::http::extract::{Json, Path};
-use crate::http::staff_auth::{Admin, Staff};
+use crate::http::staff_auth::Admin;
 use crate::routes::ApiRouter;
 use crate::schemas::audit::AuditReason;
 use crate::schemas::pagination::Page;
@@ -28,11 +28,8 @@ pub fn routes() -> ApiRouter {
 
 /// Get the signed-in staff member
 #[utoipa::path(get, path = "/staff/me", tag = "staff", responses((status = OK, body = StaffMember)))]
-async fn get_current_staff_member(
-    State(state): State<AppState>,
-    staff: Staff,
-) -> Result<Json<StaffMember>> {
-    members::get_member(&mut *state.pool.acquire().await?, staff.id).await.map(Json)
+async fn get_current_staff_member(member: StaffMember) -> Json<StaffMember> {
+    Json(member)
 }
 
 /// Change one's own password and end one's other sessions
@@ -40,11 +37,11 @@ async fn get_current_staff_member(
     request_body = StaffPasswordChange, responses((status = NO_CONTENT)))]
 async fn change_staff_password(
     State(state): State<AppState>,
-    staff: Staff,
+    member: StaffMember,
     session: StaffSession,
     Json(change): Json<StaffPasswordChange>,
 ) -> Result<NoContent> {
-    members::change_own_password(&state, &session, staff.id, &change).await?;
+    members::change_own_password(&state, &session, member.id, &change).await?;
     Ok(NoContent)
 }
 

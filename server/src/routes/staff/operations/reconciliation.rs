@@ -7,10 +7,9 @@ use crate::error::Result;
 use crate::http::extract::{Json, Query};
 use crate::http::staff_auth::Staff;
 use crate::routes::ApiRouter;
-use crate::routes::staff::fuel::reports::resolve_period;
-use crate::schemas::fuel::payouts::StationReportQuery;
 use crate::schemas::pagination::Page;
 use crate::schemas::staff::reconciliation::{DailyActivity, LedgerCheck, LedgerTotals};
+use crate::schemas::staff::report_period::ReportPeriodQuery;
 use crate::state::AppState;
 
 pub fn routes() -> ApiRouter {
@@ -46,13 +45,13 @@ async fn get_ledger_totals(
 
 /// List litres, payments and cashback for each day of a period, oldest first
 #[utoipa::path(get, path = "/staff/reconciliation/daily-activity", tag = "staff",
-    params(StationReportQuery), responses((status = OK, body = Page<DailyActivity>)))]
+    params(ReportPeriodQuery), responses((status = OK, body = Page<DailyActivity>)))]
 async fn list_daily_activity(
     State(state): State<AppState>,
     _staff: Staff,
-    Query(query): Query<StationReportQuery>,
+    Query(query): Query<ReportPeriodQuery>,
 ) -> Result<Json<Page<DailyActivity>>> {
-    let period = resolve_period(query, state.clock.now())?;
+    let period = query.resolve_period(state.clock.now())?;
     let mut connection = state.pool.acquire().await?;
     Ok(Json(reconciliation::list_daily_activity(&mut connection, period).await?.into()))
 }

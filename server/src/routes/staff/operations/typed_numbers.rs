@@ -8,7 +8,7 @@ use crate::error::Result;
 use crate::http::extract::Json;
 use crate::http::staff_auth::Staff;
 use crate::routes::ApiRouter;
-use crate::schemas::accounts::field_errors::FieldErrors;
+use crate::schemas::field_errors::FieldErrors;
 
 pub fn routes() -> ApiRouter {
     ApiRouter::default().routes(routes!(parse_typed_numbers))

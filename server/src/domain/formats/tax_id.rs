@@ -1,7 +1,7 @@
-use crate::domain::formats::cnpj::Cnpj;
-use crate::domain::formats::cpf::Cpf;
+use super::cnpj::Cnpj;
+use super::cpf::Cpf;
 
-/// The document of a party to a PIX.
+/// The document of a party to a payment.
 #[derive(Clone, Debug, PartialEq, Eq)]
 pub enum TaxId {
     Cpf(Cpf),
