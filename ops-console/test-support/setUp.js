@@ -11,7 +11,7 @@ afterEach(cleanup);
 HTMLDialogElement.prototype.showModal = function showModal() {
   this.open = true;
 };
-HTMLDialogElement.prototype.close = function close() {
+HTMLDialogElement.prototype.close = function closeDialog() {
   this.open = false;
 };
 window.scrollTo = () => {};
