@@ -6,7 +6,8 @@ CREATE TYPE notification_subject AS ENUM (
 
 CREATE TABLE notifications (
     id uuid NOT NULL,
-    account_id uuid NOT NULL REFERENCES accounts,
+    -- No foreign key: accounts are never deleted, and the check would slow every payment.
+    account_id uuid NOT NULL,
     category notification_category NOT NULL,
     subject_type notification_subject NOT NULL,
     subject_id uuid NOT NULL,

@@ -8,6 +8,7 @@ use crate::schemas::notifications::{
 };
 use crate::schemas::pagination::{Cursor, PAGE_QUERY_LIMIT};
 
+/// The notification is due for a push only if the account has a registered phone.
 pub async fn insert_notification(
     connection: &mut PgConnection,
     notification: &NewNotification,
@@ -17,7 +18,8 @@ pub async fn insert_notification(
         "INSERT INTO notifications (
              id, account_id, category, subject_type, subject_id, title, body, created_at,
              next_push_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8)",
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8,
+                 (SELECT $8::timestamptz FROM push_registrations WHERE account_id = $2))",
         Uuid::now_v7(),
         notification.account_id,
         notification.category as NotificationCategory,

@@ -24,9 +24,11 @@ pub async fn verify_pin(state: &AppState, account_id: Uuid, pin: &Secret) -> Res
 
     let is_correct = permit.verify_password(pin.expose_secret(), &stored.pin_hash).await?;
     let lock = if is_correct { PinLock::default() } else { stored.lock.add_failure(current_time) };
-    if lock != stored.lock {
-        db::pins::update_lock(&mut work, account_id, lock).await?;
+    if is_correct && lock == stored.lock {
+        // Nothing changed, and a rollback releases the row without a disk flush.
+        return Ok(());
     }
+    db::pins::update_lock(&mut work, account_id, lock).await?;
     if lock.is_locked(current_time) {
         work.queue_event(account_id, EventKind::DataChanged);
     }

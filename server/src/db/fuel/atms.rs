@@ -57,7 +57,8 @@ pub async fn list_matching_atms(
     select_atms!(
         position,
         "WHERE search_text LIKE $3 AND search_text LIKE ALL ($4)
-         ORDER BY distance_metres, search_text, id LIMIT $5 OFFSET $6",
+         ORDER BY position <-> (SELECT to_unit_vector($1, $2)), search_text, id
+         LIMIT $5 OFFSET $6",
         patterns.get_longest_pattern(),
         patterns.as_slice(),
         PAGE_QUERY_LIMIT,

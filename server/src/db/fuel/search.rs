@@ -63,7 +63,8 @@ pub async fn list_nearest_stations(
     .await
 }
 
-/// Sorts by the net price of `sort_fuel_type`, then by distance, then alphabetically.
+/// Sorts by the net price of `sort_fuel_type`, then by distance, then alphabetically. The distance
+/// key is the chord, so that only the page's rows are converted to metres.
 pub async fn list_matching_stations(
     connection: &mut PgConnection,
     patterns: &SearchPatterns,
@@ -77,7 +78,7 @@ pub async fn list_matching_stations(
          ORDER BY CASE $6::fuel_type WHEN 'diesel_s10' THEN diesel_s10_cents
                                      WHEN 'diesel_s500' THEN diesel_s500_cents
                   END - cashback_cents_per_litre,
-                  distance_metres, search_text, id
+                  position <-> (SELECT to_unit_vector($1, $2)), search_text, id
          LIMIT $7 OFFSET $8",
         patterns.get_longest_pattern(),
         patterns.as_slice(),
