@@ -1,6 +1,6 @@
 export { createControlClient } from './clients/controlClient.js';
 export { createBearerClient, createHttpClient, HttpError } from './clients/httpClient.js';
-export { buildServer } from './instance/serverBinary.js';
+export { buildExample, buildServer } from './instance/serverBinary.js';
 export { SetupError } from './instance/SetupError.js';
 export { startApi } from './instance/startApi.js';
 export { signWebhook } from './sandbox/webhooks.js';

@@ -9,7 +9,6 @@ import { SetupError } from './SetupError.js';
 const BUILD_ARGUMENTS = [
   'build',
   '--manifest-path=server/Cargo.toml',
-  '--example=dev-server',
   '--message-format=json-render-diagnostics',
 ];
 
@@ -19,10 +18,14 @@ const BUILD_ARGUMENTS = [
  */
 export async function buildServer({ profile = 'dev', isQuiet = false } = {}) {
   if (process.env.DEV_SERVER_BINARY) return path.resolve(process.env.DEV_SERVER_BINARY);
+  if (!isQuiet) console.error('Building the server. The first build takes a few minutes.');
+  return buildExample('dev-server', { profile, isQuiet });
+}
 
-  const cargoArguments = [...BUILD_ARGUMENTS, `--profile=${profile}`];
+/** Builds an `[[example]]` of the server's package and returns the executable's path. */
+export async function buildExample(name, { profile, isQuiet }) {
+  const cargoArguments = [...BUILD_ARGUMENTS, `--example=${name}`, `--profile=${profile}`];
   if (isQuiet) cargoArguments.push('--quiet');
-  else console.error('Building the server. The first build takes a few minutes.');
 
   const cargo = spawn('cargo', cargoArguments, {
     cwd: REPOSITORY_ROOT,
