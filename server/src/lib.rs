@@ -17,3 +17,7 @@ pub mod schemas;
 pub mod services;
 pub mod state;
 pub mod telemetry;
+
+/// Its size classes leave the unused pages of an idle connection's buffers out of resident memory.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;

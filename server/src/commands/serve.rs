@@ -1,9 +1,8 @@
-use std::net::{IpAddr, SocketAddr};
+use std::net::IpAddr;
 use std::time::Duration;
 
 use anyhow::Context;
 use axum::Router;
-use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 
@@ -11,6 +10,7 @@ use crate::clock::Clock;
 use crate::config::Config;
 use crate::db::connection::open_pool;
 use crate::events::relay::relay_events;
+use crate::http::connections::serve_connections;
 use crate::jobs::list_jobs;
 use crate::jobs::workers::run_workers;
 use crate::state::AppState;
@@ -37,13 +37,8 @@ pub async fn serve_api(state: &AppState, router: Router) -> anyhow::Result<()> {
     }
     let listener = bind_listener(config.api_host, config.api_port).await?;
     tracing::info!(address = %listener.local_addr()?, metrics_address, "listening");
-    let listener = listener.tap_io(|stream| {
-        stream.set_nodelay(true).ok();
-    });
 
-    let server = axum::serve(listener, router.into_make_service_with_connect_info::<SocketAddr>())
-        .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
-    let server_task = tokio::spawn(server.into_future());
+    let server_task = tokio::spawn(serve_connections(listener, router, state.shutdown.clone()));
     let worker_task = tokio::spawn(run_workers(state.clone(), list_jobs()));
     tokio::spawn(relay_events(state.clone()));
 

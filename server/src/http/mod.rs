@@ -2,6 +2,7 @@
 
 mod body_limit;
 pub mod client_address;
+pub mod connections;
 pub mod csv;
 pub mod driver_auth;
 pub mod extract;

@@ -1,5 +1,4 @@
 use std::collections::BTreeMap;
-use std::net::SocketAddr;
 use std::sync::atomic::AtomicU8;
 use std::sync::{Arc, Mutex};
 
@@ -11,6 +10,7 @@ use tokio::net::TcpListener;
 use trecho_server::clock::Clock;
 use trecho_server::config::Config;
 use trecho_server::db::ledger_check::list_violations;
+use trecho_server::http::connections::serve_connections;
 use trecho_server::jobs::run_due_jobs;
 use trecho_server::routes::build_router;
 use trecho_server::schemas::ledger_check::LedgerViolation;
@@ -132,7 +132,6 @@ fn parse_config(settings: &BTreeMap<String, String>) -> Config {
 async fn spawn_server(state: &AppState) -> ApiClient {
     let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
     let client = ApiClient::new(listener.local_addr().unwrap());
-    let service = build_router(state).into_make_service_with_connect_info::<SocketAddr>();
-    tokio::spawn(axum::serve(listener, service).into_future());
+    tokio::spawn(serve_connections(listener, build_router(state), state.shutdown.clone()));
     client
 }
