@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-const SCANNABLE_KINDS = { qr: ['pump', 'pix'], itf: ['bill'] };
+const KIND_TITLES_BY_FORMAT = { qr: { pump: 'Pumps', pix: 'PIX codes' }, itf: { bill: 'Bills' } };
 
 /** A panel beside the app that chooses what the camera reads. */
 export default function ScannerPicker({ format, onScan, sandboxUrl }) {
@@ -27,13 +27,18 @@ export default function ScannerPicker({ format, onScan, sandboxUrl }) {
   return createPortal(
     <form className="scanner-picker" lang="en" action={(form) => scanCode(form.get('value'))}>
       <strong>Point the camera at</strong>
-      {scannables
-        .filter(({ kind }) => SCANNABLE_KINDS[format].includes(kind))
-        .map(({ label, value }) => (
-          <button key={value} type="button" onClick={() => scanCode(value)}>
-            {label}
-          </button>
-        ))}
+      {Object.entries(KIND_TITLES_BY_FORMAT[format]).map(([kind, title]) => (
+        <section key={kind}>
+          <small>{title}</small>
+          {scannables
+            .filter((scannable) => scannable.kind === kind)
+            .map(({ label, value }) => (
+              <button key={value} type="button" onClick={() => scanCode(value)}>
+                {label}
+              </button>
+            ))}
+        </section>
+      ))}
       <input name="value" aria-label="Another code" placeholder="Another code" required />
       <button>Scan</button>
     </form>,

@@ -4,7 +4,12 @@ import App from '../../driver-app/App';
 import { storeSession } from '../fakes/storeSession';
 import { createPreviewDevice } from './createPreviewDevice';
 import { emulateFontScale } from './emulateFontScale';
+import { forwardKeyToNumberPad } from './forwardKeyToNumberPad';
+import { limitWindowWidth } from './limitWindowWidth';
 import './preview.css';
+
+limitWindowWidth();
+window.addEventListener('keydown', forwardKeyToNumberPad);
 
 // Browser tests define `trechoPreset` before the page loads, and drive `trechoDevice.controls`.
 const preset = window.trechoPreset;

@@ -6,7 +6,8 @@ body {
 #root,
 [aria-modal='true'] {
   margin-inline: auto;
-  max-width: 430px;
+  max-width: var(--app-max-width);
+  outline: none;
 }
 
 .scanner-picker {
@@ -25,7 +26,35 @@ body {
   width: 260px;
 }
 
+.scanner-picker section {
+  display: grid;
+  gap: 4px;
+}
+
+.scanner-picker small {
+  color: #5b606c;
+}
+
 .scanner-picker :is(button, input) {
+  border: 1px solid #d9d5ca;
+  border-radius: 8px;
   font: inherit;
   padding: 8px;
+}
+
+.scanner-picker button {
+  background: #f6f4ef;
+  cursor: pointer;
+}
+
+.scanner-picker button:hover {
+  border-color: #ff7a1a;
+}
+
+/* From this width the picker fits beside the app, and covers nothing. */
+@media (width >= 1030px) {
+  .scanner-picker {
+    max-height: calc(100vh - 48px);
+    top: 12px;
+  }
 }
