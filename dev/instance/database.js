@@ -50,7 +50,7 @@ export async function hasDatabase(databaseUrl) {
   } catch (error) {
     if (error.code === UNDEFINED_DATABASE) return false;
     throw new SetupError(
-      `Cannot connect to ${databaseName} (${error.message || error.code}): start PostgreSQL, or ${URL_HINT}`,
+      `Cannot connect to database ${databaseName} (${error.message || error.code}): start PostgreSQL, or ${URL_HINT}`,
     );
   }
 }

@@ -9,8 +9,14 @@ import { startSandbox } from '../sandbox/startSandbox.js';
 import { getDataDirectory } from './database.js';
 import { createServerProcess } from './serverProcess.js';
 import { REPOSITORY_ROOT } from './settings.js';
+import { SetupError } from './SetupError.js';
 
 const MAX_COMMAND_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+function throwMigrationError(error) {
+  const cause = error.stderr?.trim() || error.message;
+  throw new SetupError(`Cannot migrate the database (${cause}): "npm run dev:reset" drops it`);
+}
 
 /**
  * Migrates the existing database of `settings`, then starts the sandbox in this process and one
@@ -58,7 +64,7 @@ export async function startInstance({
   }
 
   try {
-    await runServerCommand(['migrate']);
+    await runServerCommand(['migrate']).catch(throwMigrationError);
     for (const server of servers) await server.start();
   } catch (error) {
     await stopInstance();

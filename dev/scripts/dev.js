@@ -20,7 +20,7 @@ function printSummary({ settings, apiUrl, sandboxUrl }) {
   Sandbox      ${sandboxUrl}  (start here)
   App preview  ${previewUrl}
   Console      ${consoleUrl}
-  Server       ${apiUrl}
+  API          ${apiUrl}  (no page; try /health)
 
   Driver       ${DEMO_DRIVER.phone} or ${DEMO_DRIVER.email}
   PIN          ${DEMO_DRIVER.pin}
@@ -51,9 +51,10 @@ await runScript(async () => {
       if (isInterrupted) return;
     }
     const frontends = startFrontends(instance);
-    printSummary(instance);
     printVerificationCodes(instance);
-    await Promise.race([frontends.exited, shutdown]).finally(frontends.stop);
+    const summary = frontends.waitUntilReady().then(() => printSummary(instance));
+    const stopped = Promise.race([frontends.exited, shutdown]);
+    await Promise.race([summary.then(() => stopped), stopped]).finally(frontends.stop);
   } finally {
     await instance.stop();
   }

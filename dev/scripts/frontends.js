@@ -1,10 +1,22 @@
 import path from 'node:path';
 
 import { concurrently } from 'concurrently';
+import pWaitFor from 'p-wait-for';
 
-import { REPOSITORY_ROOT } from '../instance/settings.js';
+import { isResponding } from '../instance/serverProcess.js';
+import { getFrontendUrls, REPOSITORY_ROOT } from '../instance/settings.js';
 
 export const FRONTEND_PORT_SETTINGS = ['EXPO_PORT', 'PREVIEW_PORT', 'CONSOLE_PORT'];
+
+const POLL_INTERVAL_MS = 250;
+
+/** Metro builds a bundle on its first request, and prints the errors of a failed build itself. */
+async function buildPreviewBundle(previewUrl) {
+  console.log('Building the preview.');
+  const page = await (await fetch(previewUrl)).text();
+  const [, bundlePath] = page.match(/<script src="([^"]+)"/);
+  await isResponding(new URL(bundlePath, previewUrl));
+}
 
 /** Starts Expo, the browser preview and the console. When one exits, the others are stopped. */
 export function startFrontends({ settings, apiUrl, sandboxUrl }) {
@@ -37,10 +49,21 @@ export function startFrontends({ settings, apiUrl, sandboxUrl }) {
   );
   // concurrently has already printed each command's exit code.
   const exited = result.catch(() => {});
+  const polling = new AbortController();
 
   return {
     exited,
+    /** Resolves once every frontend responds, and the preview no longer opens as a blank page. */
+    async waitUntilReady() {
+      const { previewUrl, consoleUrl } = getFrontendUrls(settings);
+      const options = { interval: POLL_INTERVAL_MS, signal: polling.signal };
+      for (const url of [`http://localhost:${EXPO_PORT}/status`, consoleUrl, previewUrl]) {
+        await pWaitFor(() => isResponding(url), options);
+      }
+      await buildPreviewBundle(previewUrl);
+    },
     async stop() {
+      polling.abort();
       for (const command of commands) command.kill();
       await exited;
     },
