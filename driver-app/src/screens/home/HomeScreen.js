@@ -23,7 +23,7 @@ function AccountOverview({ account }) {
       <ReadOnlyBanner />
       <RestrictionBanner restriction={restriction} />
       <BalancePanel account={account} isFuelDisabled={areActionsDisabled} />
-      <QuickActions isDisabled={areActionsDisabled} />
+      <QuickActions restriction={restriction} />
       <OpenOperations account={account} />
       <MonthCashback account={account} />
       <RecentTransactions

@@ -9,15 +9,16 @@ import ActionTiles from '../../components/ActionTiles';
 const ACTIONS = [
   { label: 'Pix', icon: ArrowLeftRight, routeName: 'PixHome' },
   { label: 'Pagar', icon: Barcode, routeName: 'BillHome' },
-  { label: 'Cartão', icon: CreditCard, routeName: 'Card' },
-  { label: 'Sacar', icon: Banknote, routeName: 'Withdraw' },
+  { label: 'Cartão', icon: CreditCard, routeName: 'Card', worksWithoutPin: true },
+  { label: 'Sacar', icon: Banknote, routeName: 'Withdraw', worksWithoutPin: true },
 ];
 
-export default function QuickActions({ isDisabled }) {
+export default function QuickActions({ restriction }) {
   const navigation = useNavigation();
-  const actions = ACTIONS.map(({ routeName, ...action }) => ({
+  const isPinLocked = restriction?.cause === 'pin_locked';
+  const actions = ACTIONS.map(({ routeName, worksWithoutPin, ...action }) => ({
     ...action,
-    isDisabled,
+    isDisabled: isPinLocked ? !worksWithoutPin : restriction !== null,
     onPress: () => navigation.navigate(routeName),
   }));
   return <ActionTiles actions={actions} />;

@@ -60,13 +60,21 @@ test.each([
   ['Conta em análise.', { kycStatus: 'pending_review' }],
   ['Cadastro não aprovado.', { kycStatus: 'rejected' }],
   ['Conta bloqueada.', { status: 'blocked' }],
-  ['Senha bloqueada por 30 minutos.', { pinLockedUntil: '2027-01-08T13:00:00Z' }],
-  ['Senha bloqueada.', { isPinRecoveryRequired: true }],
 ])('disables the actions with the reason "%s"', async (reason, account) => {
   await renderScreen('Home', { account });
 
   expect(screen.getByText(reason)).toBeOnTheScreen();
   expect(getEnabledHomeActions()).toEqual([]);
+});
+
+test.each([
+  ['Senha bloqueada por 30 minutos.', { pinLockedUntil: '2027-01-08T13:00:00Z' }],
+  ['Senha bloqueada.', { isPinRecoveryRequired: true }],
+])('enables only the card and the ATMs with the reason "%s"', async (reason, account) => {
+  await renderScreen('Home', { account });
+
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+  expect(getEnabledHomeActions()).toEqual(['Cartão', 'Sacar']);
 });
 
 test('ignores a PIN lock that has ended', async () => {
