@@ -2,7 +2,10 @@ import { useField } from 'formik';
 
 import TextField from './TextField';
 
-/** A TextField bound to the Formik field `name`. Its error shows after a blur or a submission. */
+/**
+ * A TextField bound to the Formik field `name`. Its error shows after a submission, or after a blur
+ * with text in the field.
+ */
 export default function FormikTextField({ name, ...textFieldProps }) {
   const [{ value }, { touched, error }, { setValue, setTouched }] = useField(name);
   return (
@@ -10,7 +13,7 @@ export default function FormikTextField({ name, ...textFieldProps }) {
       value={value}
       error={touched ? error : undefined}
       onChangeText={(text) => setValue(text)}
-      onBlur={() => setTouched(true)}
+      onBlur={() => value && setTouched(true)}
       {...textFieldProps}
     />
   );

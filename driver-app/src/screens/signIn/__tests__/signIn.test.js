@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { enterPin } from '../../../../test-support/enterPin';
@@ -37,6 +37,14 @@ async function signIn(responses) {
   await enterPin(app.user, '481629');
   return app;
 }
+
+test('shows no error when the empty contact field loses focus', async () => {
+  await startSignIn();
+
+  await fireEvent(await screen.findByLabelText('Celular ou e-mail'), 'blur');
+
+  expect(screen.queryByText('Digite seu celular ou seu e-mail.')).not.toBeOnTheScreen();
+});
 
 test('closes the keyboard before the code screen opens', async () => {
   const { user } = await startSignIn({ 'POST /auth/code': NO_RESPONSE });
