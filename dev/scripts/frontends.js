@@ -61,6 +61,8 @@ export function startFrontends({ settings, apiUrl, sandboxUrl }) {
         await pWaitFor(() => isResponding(url), options);
       }
       await buildPreviewBundle(previewUrl);
+      // Ctrl-C also ends the build, and then the preview no longer responds.
+      await pWaitFor(() => isResponding(previewUrl), options);
     },
     async stop() {
       polling.abort();
