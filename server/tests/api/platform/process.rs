@@ -6,7 +6,7 @@ use tokio::process::Command;
 
 use super::events::open_event_stream;
 use crate::support::app::TestApp;
-use crate::support::client::{ApiClient, TEST_TIMEOUT};
+use crate::support::client::TEST_TIMEOUT;
 use crate::support::process::{build_command, spawn_server};
 
 #[sqlx::test]
