@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 
 use crate::domain::formats::cep::Uf;
 use crate::domain::formats::error::FormatError;
-use crate::domain::formats::text::{clean_single_line, normalise_search_text};
+use crate::domain::formats::text::{clean_single_line, has_only_digits, normalise_search_text};
 
 const MAX_TEXT_LENGTH: usize = 200;
 const HIGHWAY_KM_RANGE: RangeInclusive<i32> = 0..=5000;
@@ -40,7 +40,7 @@ impl Location {
         let name = clean_text("name", Some(self.name))?
             .ok_or(InvalidField { field: "name", message: "Informe o nome." })?;
         let address = clean_text("address", self.address)?;
-        let highway = clean_text("highway", self.highway)?;
+        let highway = clean_text("highway", self.highway)?.map(normalise_highway);
         if self.highway_km.is_some_and(|km| !HIGHWAY_KM_RANGE.contains(&km)) {
             return Err(InvalidField { field: "highwayKm", message: "O km vai de 0 a 5.000." });
         }
@@ -100,6 +100,16 @@ fn round_coordinate(degrees: f64) -> f64 {
     (degrees * 1e6).round() / 1e6
 }
 
+/// Writes the code of a federal or state highway as `BR-163`. Other text is unchanged.
+fn normalise_highway(highway: String) -> String {
+    let code = normalise_search_text(&highway).to_ascii_uppercase();
+    let Some((prefix, number)) = code.split_at_checked(2) else { return highway };
+    let is_code = number.len() == 3
+        && has_only_digits(number)
+        && (prefix == "BR" || Uf::parse(prefix).is_ok());
+    if is_code { format!("{prefix}-{number}") } else { highway }
+}
+
 /// Returns `None` for blank text.
 fn clean_text(field: &'static str, input: Option<String>) -> Result<Option<String>, InvalidField> {
     let text = clean_single_line(&input.unwrap_or_default());
@@ -136,6 +146,23 @@ mod tests {
     fn blank_highway_becomes_none() {
         let location = Location { highway: Some(" ".to_owned()), ..build_location() };
         assert_eq!(location.normalise().unwrap().highway, None);
+    }
+
+    #[test]
+    fn highway_code_gets_its_official_spelling() {
+        for (typed, expected) in [("br 163", "BR-163"), ("BR040", "BR-040"), ("mt–130", "MT-130")]
+        {
+            let location = Location { highway: Some(typed.to_owned()), ..build_location() };
+
+            assert_eq!(location.normalise().unwrap().highway.unwrap(), expected);
+        }
+    }
+
+    #[test]
+    fn other_highway_text_is_unchanged() {
+        for text in ["Via Dutra", "BR-163/364", "km 118", "?"] {
+            assert_eq!(normalise_highway(text.to_owned()), text);
+        }
     }
 
     #[test]
