@@ -18,6 +18,7 @@ test('the computer keyboard types an amount and a PIN', async ({ api, app, drive
   const station = await api.control.createStation();
   await app.open(driver);
   await app.pressButton('Abastecer');
+  await app.pressButton('Ler QR da bomba');
   await app.scanCode(station.pumpCodes[0]);
   await app.expectText('Liberar bomba');
 

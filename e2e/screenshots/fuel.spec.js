@@ -8,6 +8,7 @@ test('pump and amount', async ({ api, app, driver, isStress, page, sample }) => 
   const offlineStation = await api.control.createStation({ isConnected: false });
   await app.open(driver, { permissions: { camera: 'undetermined' }, permissionAnswer: 'blocked' });
   await app.pressButton('Abastecer');
+  await app.pressButton('Ler QR da bomba');
   await app.expectText('Podemos usar a câmera?');
   await app.capture('scanner-undetermined');
   await app.pressButton('Permitir câmera');
@@ -27,6 +28,7 @@ test('pump and amount', async ({ api, app, driver, isStress, page, sample }) => 
 
   await app.open(driver, { permissions: { camera: 'granted' } });
   await app.pressButton('Abastecer');
+  await app.pressButton('Ler QR da bomba');
   await app.expectText('Aponte para o QR');
   await app.capture('scanner');
   await app.scanCode('https://example.com');
@@ -46,7 +48,11 @@ test('pump and amount', async ({ api, app, driver, isStress, page, sample }) => 
   await app.pressButton('Apagar');
 
   const otherDriver = await api.control.createDriver({ balanceCents: 100 });
-  await authoriseFuel({ ...otherDriver, client: api.createClient(otherDriver.token) }, station, 100);
+  await authoriseFuel(
+    { ...otherDriver, client: api.createClient(otherDriver.token) },
+    station,
+    100,
+  );
   await app.pressButton('Liberar bomba');
   await app.capture('amount-pin');
   await app.enterPin(driver.pin);

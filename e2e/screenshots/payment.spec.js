@@ -7,6 +7,7 @@ const RESOLVE_ENDPOINT = 'POST /idempotency-keys/:key/resolve';
 async function openPinSheet({ api, app }, stationName) {
   const station = await api.control.createStation({ name: stationName });
   await app.pressButton('Abastecer');
+  await app.pressButton('Ler QR da bomba');
   await app.scanCode(station.pumpCodes[3]);
   await app.expectText('Bomba 4');
   await app.enterAmount(280_000);

@@ -15,7 +15,8 @@ function renderFillUpSteps(driver, previewUrl) {
         Type the code from the <a href="#inbox">inbox</a>, then the PIN ${renderCode(driver.pin)}
       </li>
       <li>
-        Tap <strong lang="pt-BR">Abastecer</strong>, point the camera at a
+        Tap <strong lang="pt-BR">Abastecer</strong> and
+        <strong lang="pt-BR">Ler QR da bomba</strong>, point the camera at a
         <a href="#station">pump</a>, choose an amount and confirm with the PIN.
       </li>
       <li>

@@ -16,6 +16,7 @@ async function releasePump({ cashbackCentsPerLitre, balanceCents, maxCents }) {
   const { user } = await renderApp({ apiUrl: api.apiUrl, token: driver.token });
 
   await pressButton(user, 'Abastecer');
+  await pressButton(user, 'Ler QR da bomba');
   await pressButton(user, 'Digitar o código');
   await fillField(user, 'Código da bomba', station.pumpCodes[0]);
   await pressButton(user, 'Continuar');

@@ -1,9 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
 
-/** Replaces the open flow with `route`, so that Back leads to the tabs and not into the flow. */
+/** Replaces the open flow with `route`, so that Back leads to Home and not into the flow. */
 export function openAboveTabs(navigation, route) {
   const rootNavigation = navigation.getParent() ?? navigation;
-  rootNavigation.dispatch((state) =>
-    CommonActions.reset({ index: 1, routes: [state.routes[0], route] }),
-  );
+  rootNavigation.dispatch((state) => {
+    const tabsRoute = { ...state.routes[0], params: { screen: 'Home' } };
+    return CommonActions.reset({ index: 1, routes: [tabsRoute, route] });
+  });
 }

@@ -53,7 +53,7 @@ export default function BalancePanel({ account, isFuelDisabled }) {
         icon={Fuel}
         label="Abastecer"
         isDisabled={isFuelDisabled}
-        onPress={() => navigation.navigate('PumpScanner')}
+        onPress={() => navigation.navigate('Stations')}
         style={styles.fuelButton}
       />
     </HeroPanel>
