@@ -1,20 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { toastConfig } from './components/toastConfig';
+import ToastHost from './components/ToastHost';
 import { ServicesContext } from './hooks/useServices';
 import { useSyncLifecycle } from './hooks/useSyncLifecycle';
-import { spacing } from './theme/layout';
-
-function ToastHost() {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + spacing.md} />;
-}
 
 export default function AppProviders({ services, children }) {
   useSyncLifecycle(services);
@@ -24,8 +14,7 @@ export default function AppProviders({ services, children }) {
       <QueryClientProvider client={services.queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="dark" />
-          {children}
-          <ToastHost />
+          <ToastHost>{children}</ToastHost>
         </SafeAreaProvider>
       </QueryClientProvider>
     </ServicesContext>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, tones } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { InverseSurfaceContext } from '../theme/surface';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import AppText from './AppText';
 import BoldText from './BoldText';
 import Button from './Button';
@@ -26,6 +27,7 @@ export default function AlertBanner({
   children,
 }) {
   const { foreground, background } = tones[tone];
+  const { isLargeText } = useLayoutMetrics();
   const isAlert = tone === 'danger' || tone === 'warning';
   const plainTexts = [title, message, children].filter((part) => typeof part === 'string');
   useAnnouncement(isAlert ? plainTexts.join(' ') : null);
@@ -33,7 +35,7 @@ export default function AlertBanner({
   return (
     <InverseSurfaceContext value={false}>
       <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-        <Icon size={19} color={colors[foreground]} />
+        {!isLargeText && <Icon size={19} color={colors[foreground]} />}
         <View style={styles.body}>
           <AppText variant="detail" color={foreground} role={isAlert ? 'alert' : undefined}>
             {title ? <BoldText>{title} </BoldText> : null}
@@ -46,7 +48,7 @@ export default function AlertBanner({
               label={actionLabel}
               labelAlign="left"
               onPress={onActionPress}
-              style={styles.action}
+              style={[styles.action, !isLargeText && styles.compactAction]}
             />
           ) : null}
         </View>
@@ -64,10 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   body: { flex: 1 },
-  action: {
-    alignSelf: 'flex-start',
-    marginLeft: -spacing.sm,
-    marginTop: -6,
-    marginBottom: -spacing.md,
-  },
+  action: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginBottom: -spacing.sm },
+  compactAction: { marginTop: -6, marginBottom: -spacing.md },
 });

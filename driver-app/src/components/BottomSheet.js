@@ -16,13 +16,16 @@ import { radii, spacing } from '../theme/layout';
 import { InverseSurfaceContext } from '../theme/surface';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import PinnedFooter from './PinnedFooter';
 import { useMountAnimation } from './useMountAnimation';
+import { useScrollOverflow } from './useScrollOverflow';
 
 // iOS aborts if a modal supports none of the orientations that its screen is locked to.
 const SUPPORTED_ORIENTATIONS = ['portrait', 'landscape'];
 
 function SheetSurface({ title, subtitle, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const [isOverflowing, overflowProps] = useScrollOverflow();
   const translateY = useMountAnimation().interpolate({ inputRange: [0, 1], outputRange: [96, 0] });
   const position = {
     marginTop: insets.top + spacing.md,
@@ -41,12 +44,13 @@ function SheetSurface({ title, subtitle, footer, onClose, children }) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.section}
+        contentContainerStyle={styles.content}
+        {...overflowProps}
       >
         {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
         {children}
       </ScrollView>
-      {footer ? <View style={styles.section}>{footer}</View> : null}
+      {footer ? <PinnedFooter isRaised={isOverflowing}>{footer}</PinnedFooter> : null}
     </Animated.View>
   );
 }
@@ -94,11 +98,11 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingTop: 10,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
-  section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  title: { flex: 1, alignSelf: 'center', paddingVertical: 6 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

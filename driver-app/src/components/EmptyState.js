@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/layout';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import Button from './Button';
 import StatusHero from './StatusHero';
 
@@ -11,8 +12,9 @@ export default function EmptyState({
   isActionLoading,
   ...heroProps
 }) {
+  const { isNarrow } = useLayoutMetrics();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isNarrow && styles.inset]}>
       <StatusHero titleVariant="figure" {...heroProps} />
       {actionLabel ? (
         <Button
@@ -20,7 +22,7 @@ export default function EmptyState({
           label={actionLabel}
           isLoading={isActionLoading}
           onPress={onActionPress}
-          style={styles.action}
+          style={isNarrow ? styles.fullWidthAction : styles.action}
         />
       ) : null}
     </View>
@@ -33,9 +35,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.gutter,
-    paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
     paddingBottom: spacing.xxl,
   },
+  inset: { paddingHorizontal: spacing.md },
+  fullWidthAction: { alignSelf: 'stretch' },
   action: { maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

@@ -2,15 +2,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme/colors';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import AppText from './AppText';
 import { useAnnouncement } from './useAnnouncement';
 
 export default function FieldError({ message }) {
+  const { isLargeText } = useLayoutMetrics();
   useAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" style={styles.row}>
-      <CircleAlert size={16} color={colors.danger} style={styles.icon} />
+      {!isLargeText && <CircleAlert size={16} color={colors.danger} style={styles.icon} />}
       <AppText variant="detailStrong" color="danger">
         {message}
       </AppText>
@@ -19,6 +21,6 @@ export default function FieldError({ message }) {
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  icon: { flexShrink: 0 },
+  row: { maxWidth: '100%', flexDirection: 'row', gap: 6 },
+  icon: { flexShrink: 0, marginTop: 2 },
 });

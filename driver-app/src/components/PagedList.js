@@ -20,7 +20,13 @@ export default function PagedList({ list, header, placeholder, ...flatListProps 
         ref={listRef}
         data={list.items}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {/* Adds a trailing gap only if `header` renders something. */}
+            <View />
+          </View>
+        }
         ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
         ListFooterComponent={<NextPageFooter list={list} />}
         onEndReached={list.nextPageError ? undefined : list.loadNextPage}
@@ -35,6 +41,6 @@ export default function PagedList({ list, header, placeholder, ...flatListProps 
 const styles = StyleSheet.create({
   container: { flex: 1, marginHorizontal: -spacing.gutter },
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  header: { gap: spacing.md, paddingTop: spacing.xxs, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xxs },
   placeholder: { flexGrow: 1 },
 });

@@ -4,15 +4,17 @@ import { TextInput, View } from 'react-native';
 
 import { colors } from '../theme/colors';
 import { getMaxFontScale } from '../theme/typography';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import { fieldStyles } from './fieldStyles';
 import IconButton from './IconButton';
 
 const MAX_QUERY_LENGTH = 80;
 
 export default function SearchField({ value, onChangeText, placeholder, ...inputProps }) {
+  const { isLargeText } = useLayoutMetrics();
   return (
     <View style={fieldStyles.box}>
-      <Search size={20} color={colors.textSecondary} />
+      {!isLargeText && <Search size={20} color={colors.textSecondary} />}
       <TextInput
         role="searchbox"
         aria-label={placeholder}

@@ -23,13 +23,14 @@ export default function StatusHero({
   description,
   children,
 }) {
-  const { isShort } = useLayoutMetrics();
+  const { isShort, isLargeText } = useLayoutMetrics();
+  const isCompact = isShort || isLargeText;
   const scale = useMountAnimation().interpolate({ inputRange: [0, 1], outputRange: [0.7, 1] });
   const { fill, iconColor } = appearances[tone];
-  const iconSize = isShort ? 28 : 38;
+  const iconSize = isCompact ? 28 : 38;
 
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, !isCompact && styles.regularHero]}>
       <Animated.View
         aria-hidden
         style={[styles.emblem, { padding: iconSize * 0.45, transform: [{ scale }] }]}
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  regularHero: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   emblem: { marginBottom: spacing.sm },
   halo: { borderRadius: radii.pill, opacity: 0.2 },
   disc: { borderRadius: radii.pill },

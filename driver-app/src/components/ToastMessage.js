@@ -2,18 +2,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme/colors';
 import { radii, shadows, spacing } from '../theme/layout';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import AppText from './AppText';
 import IconTile from './IconTile';
 import { useAnnouncement } from './useAnnouncement';
 
 export default function ToastMessage({ icon, tone, toast }) {
   const { text1: title, text2: message, isVisible } = toast;
+  const { isLargeText } = useLayoutMetrics();
   useAnnouncement(isVisible ? [title, message].filter(Boolean).join('. ') : null);
   if (!title) return null;
 
   return (
     <View accessible role="alert" aria-hidden={!isVisible} style={styles.toast}>
-      <IconTile icon={icon} tone={tone} size={32} isRound />
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={32} isRound />}
       <View style={styles.texts}>
         <AppText variant="value" color="textOnInverse">
           {title}

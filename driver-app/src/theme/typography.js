@@ -42,7 +42,7 @@ export const textVariants = {
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 // As in the platforms' own non-linear scaling, text that is already large grows less, so that a
-// single word still fits on a line. `tab` is limited by its five fixed columns.
+// word, a code or an amount fits on a line. `tab` is limited by its five fixed columns.
 const maxFontScales = {
   numeral: 1,
   display: 1.3,
@@ -53,7 +53,10 @@ const maxFontScales = {
   barTitle: 1.6,
   button: 1.6,
   input: 1.7,
+  term: 1.8,
+  value: 1.8,
   tab: 1.1,
+  code: 1.7,
   codeLarge: 1.3,
 };
 

@@ -9,15 +9,15 @@ import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import LocationSkeleton from './LocationSkeleton';
 
 function PositionPlaceholder({ geolocation, permissionReason }) {
-  const { isShort } = useLayoutMetrics();
+  const { isShort, isLargeText } = useLayoutMetrics();
   if (geolocation.isPermissionMissing) {
     return (
       <PermissionPrompt
         permission="location"
         status={geolocation.permission.status}
-        reason={`Sem ela, busque por cidade ou rodovia. ${permissionReason}`}
+        reason={`${permissionReason} Sem ela, busque por cidade ou rodovia.`}
         actionVariant="secondary"
-        isCompact={isShort}
+        isCompact={isShort || isLargeText}
         onRequest={geolocation.permission.requestPermission}
       />
     );

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import BoldText from '../../components/BoldText';
 import ListItem from '../../components/ListItem';
 import { formatRelativeDateTime } from '../../utils/dates';
-import { CURRENCY_PREFIX } from '../../utils/money';
 import { capitaliseText } from '../../utils/text';
 import { ACCOUNT_CATEGORY, OPTIONAL_CATEGORIES } from './categories';
 import { openSubject } from './subjectRoutes';
@@ -28,7 +27,7 @@ export default function NotificationItem({ notification, serverTime }) {
         </>
       }
       title={title}
-      subtitle={body.replaceAll('R$ ', CURRENCY_PREFIX)}
+      subtitle={body}
       hasChevron={false}
       onPress={() => openSubject(navigation, notification)}
     />
