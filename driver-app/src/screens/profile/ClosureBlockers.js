@@ -25,7 +25,7 @@ const BLOCKERS = {
   },
   pending_payments: {
     icon: Hourglass,
-    label: 'Pagamentos processando',
+    label: 'Pagamentos em andamento',
     subtitle: 'Espere a confirmação.',
   },
   pending_cashback: {

@@ -56,7 +56,7 @@ function ExportResult({ driverData }) {
         icon={Check}
         tone="success"
         title="Arquivo pronto"
-        description="Ele tem seu CPF e suas movimentações. Envie só para quem você confia."
+        description="Ele tem seu CPF e suas movimentações. Envie só a pessoas de confiança."
       />
     </ScreenLayout>
   );

@@ -43,7 +43,7 @@ export default function StationsScreen({ navigation }) {
       {sort === 'price' && isTruckMissing && !restriction && (
         <AlertBanner
           icon={Truck}
-          message="Diga o tamanho do seu tanque e veja quanto cada posto economiza."
+          message="Diga o tamanho do seu tanque e veja quanto você economiza em cada posto."
           actionLabel="Cadastrar caminhão"
           onActionPress={() => navigation.navigate('Truck')}
         />

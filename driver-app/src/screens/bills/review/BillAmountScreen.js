@@ -38,7 +38,7 @@ export default function BillAmountScreen({ navigation, route }) {
       <AmountEntry
         label="Valor a pagar"
         cents={amountCents}
-        caption={account && `Saldo disponível: ${formatCents(account.availableCents)}`}
+        caption={account && `Disponível: ${formatCents(account.availableCents)}`}
         error={showsError ? form.errors.amountCents : null}
         tag={<Tag label={`De ${formatCents(minCents)} a ${formatCents(maxCents)}`} />}
         onChange={(cents) => form.setFieldValue('amountCents', cents)}

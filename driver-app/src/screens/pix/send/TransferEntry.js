@@ -25,7 +25,7 @@ export default function TransferEntry({ form, label, error, tag, presets = [] })
       <AmountEntry
         label={label}
         cents={values.amountCents}
-        caption={account && `Saldo disponível: ${formatCents(account.availableCents)}`}
+        caption={account && `Disponível: ${formatCents(account.availableCents)}`}
         error={error ?? (submitCount > 0 ? (errors.amountCents ?? errors.message) : null)}
         tag={tag}
         presets={[...presets, messageAction]}
