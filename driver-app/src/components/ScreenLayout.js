@@ -6,9 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { InverseSurfaceContext } from '../theme/surface';
-import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import LightStatusBar from './LightStatusBar';
+import PinnedFooter from './PinnedFooter';
 import ScreenHeader from './ScreenHeader';
+import { useScrollOverflow } from './useScrollOverflow';
 
 /**
  * The frame of every screen: insets, keyboard avoidance, header, content and a pinned footer.
@@ -32,7 +33,7 @@ export default function ScreenLayout({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const { isShort } = useLayoutMetrics();
+  const [isOverflowing, overflowProps] = useScrollOverflow();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaPadding = {
     paddingTop: hero ? 0 : insets.top,
@@ -65,6 +66,7 @@ export default function ScreenLayout({
               refreshControl={
                 onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
               }
+              {...overflowProps}
             >
               {hero}
               <View style={[styles.content, styles.scrollContent, hero && styles.belowHero]}>
@@ -75,7 +77,7 @@ export default function ScreenLayout({
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
           {footer ? (
-            <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>
+            <PinnedFooter isRaised={isOverflowing || !isScrollable}>{footer}</PinnedFooter>
           ) : null}
         </KeyboardAvoidingView>
       </View>
@@ -91,11 +93,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   scrollContent: { flexGrow: 1, paddingTop: spacing.xxs, paddingBottom: spacing.md },
   belowHero: { paddingTop: spacing.gutter },
-  footer: {
-    gap: 10,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
-  shortFooter: { gap: spacing.sm, paddingTop: 6, paddingBottom: spacing.sm },
 });
