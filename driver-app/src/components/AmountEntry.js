@@ -70,6 +70,8 @@ export default function AmountEntry({
     onChange(newCents);
   }
 
+  // An added line would move the pad's keys between two presses.
+  const isCaptionReplaced = isShort && Boolean(error);
   const captionText = <CentredDetail text={caption} />;
   const tagView = tag && !error ? <View style={styles.tag}>{tag}</View> : null;
   const presetChips = <PresetChips presets={presets} isDisabled={isDisabled} onChange={onChange} />;
@@ -87,7 +89,7 @@ export default function AmountEntry({
           color={cents === 0 ? 'inputBorder' : 'text'}
           align="center"
         />
-        {!isLargeText && captionText}
+        {!isLargeText && !isCaptionReplaced && captionText}
         <FieldError message={error} />
         {!isCompact && tagView}
       </Panel>

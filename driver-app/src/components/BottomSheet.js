@@ -5,7 +5,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -15,6 +14,7 @@ import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { InverseSurfaceContext } from '../theme/surface';
 import AppText from './AppText';
+import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
 import PinnedFooter from './PinnedFooter';
 import { useMountAnimation } from './useMountAnimation';
@@ -41,15 +41,14 @@ function SheetSurface({ title, subtitle, footer, onClose, children }) {
         </AppText>
         <IconButton icon={X} label="Fechar" onPress={onClose} />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
         {...overflowProps}
       >
         {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer ? <PinnedFooter isRaised={isOverflowing}>{footer}</PinnedFooter> : null}
     </Animated.View>
   );

@@ -24,6 +24,7 @@ export default function OptionCards({ label, options, value, onChange, isVertica
             style={({ pressed }) => [
               styles.card,
               isRow && (isNarrow ? styles.narrowCard : styles.equalCard),
+              !isVertical && isLargeText && styles.inlineCard,
               (isSelected || pressed) && styles.tinted,
               isSelected && fieldStyles.focused,
               option.isDisabled && styles.disabled,
@@ -50,6 +51,13 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  inlineCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
   equalCard: { flex: 1 },
   narrowCard: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm, paddingVertical: 6 },

@@ -5,6 +5,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme/layout';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -22,6 +23,7 @@ export default function ScreenHeader({
   trailing,
 }) {
   const navigation = useContext(NavigationContext);
+  const { isLargeText } = useLayoutMetrics();
   const leadingButton = leadingButtons[leading];
 
   return (
@@ -36,7 +38,7 @@ export default function ScreenHeader({
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="detail" numberOfLines={2}>
+          <AppText variant="detail" numberOfLines={isLargeText ? 1 : 2}>
             {subtitle}
           </AppText>
         ) : null}

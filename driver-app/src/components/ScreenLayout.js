@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { InverseSurfaceContext } from '../theme/surface';
+import FormScrollView from './FormScrollView';
 import LightStatusBar from './LightStatusBar';
 import PinnedFooter from './PinnedFooter';
 import ScreenHeader from './ScreenHeader';
@@ -60,8 +61,7 @@ export default function ScreenLayout({
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           {hero ? null : headerBar}
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               contentContainerStyle={styles.scrollContainer}
               refreshControl={
                 onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
@@ -72,7 +72,7 @@ export default function ScreenLayout({
               <View style={[styles.content, styles.scrollContent, hero && styles.belowHero]}>
                 {children}
               </View>
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}

@@ -15,8 +15,25 @@ const appearances = {
   neutral: { fill: colors.textOnInverseSecondary, iconColor: colors.text },
 };
 
+function Emblem({ icon: Icon, tone, iconSize }) {
+  const scale = useMountAnimation().interpolate({ inputRange: [0, 1], outputRange: [0.7, 1] });
+  const { fill, iconColor } = appearances[tone];
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.emblem, { padding: iconSize * 0.45, transform: [{ scale }] }]}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: fill }]} />
+      <View style={[styles.disc, { padding: iconSize * 0.53, backgroundColor: fill }]}>
+        <Icon size={iconSize} color={iconColor} />
+      </View>
+    </Animated.View>
+  );
+}
+
 export default function StatusHero({
-  icon: Icon,
+  icon,
   tone = 'highlight',
   title,
   titleVariant = 'title',
@@ -25,21 +42,11 @@ export default function StatusHero({
 }) {
   const { isShort, isLargeText } = useLayoutMetrics();
   const isCompact = isShort || isLargeText;
-  const scale = useMountAnimation().interpolate({ inputRange: [0, 1], outputRange: [0.7, 1] });
-  const { fill, iconColor } = appearances[tone];
-  const iconSize = isCompact ? 28 : 38;
+  const hasEmblem = !(isShort && isLargeText);
 
   return (
     <View style={[styles.hero, !isCompact && styles.regularHero]}>
-      <Animated.View
-        aria-hidden
-        style={[styles.emblem, { padding: iconSize * 0.45, transform: [{ scale }] }]}
-      >
-        <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: fill }]} />
-        <View style={[styles.disc, { padding: iconSize * 0.53, backgroundColor: fill }]}>
-          <Icon size={iconSize} color={iconColor} />
-        </View>
-      </Animated.View>
+      {hasEmblem && <Emblem icon={icon} tone={tone} iconSize={isCompact ? 28 : 38} />}
       <AppText variant={titleVariant} role="heading" align="center">
         {title}
       </AppText>

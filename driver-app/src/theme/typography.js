@@ -53,6 +53,7 @@ const maxFontScales = {
   barTitle: 1.6,
   button: 1.6,
   input: 1.7,
+  bodyStrong: 1.8,
   term: 1.8,
   value: 1.8,
   tab: 1.1,

@@ -34,6 +34,7 @@ export default function RecentTransactions({ transactions, isPixAvailable }) {
           <ListItem
             icon={ReceiptText}
             title="Nenhuma movimentação ainda"
+            titleLineCount={3}
             subtitle={
               isPixAvailable
                 ? 'Receba um Pix para colocar dinheiro na conta.'

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import CodeInput from '../../components/CodeInput';
@@ -24,7 +25,12 @@ function OpenPinSheet({ title = 'Digite sua senha', description, onSubmit, onClo
   }
 
   return (
-    <BottomSheet isVisible title={title} subtitle={description} onClose={closeUnlessSubmitting}>
+    <BottomSheet isVisible title={title} onClose={closeUnlessSubmitting}>
+      {description ? (
+        <AppText variant="detail" numberOfLines={3}>
+          {description}
+        </AppText>
+      ) : null}
       <CodeInput {...pinEntry.codeInputProps} />
       <PinFeedback pinEntry={pinEntry} />
       <NumberPad {...pinEntry.numberPadProps} />

@@ -20,6 +20,7 @@ import PinFeedback from '../payment/PinFeedback';
 
 // The digits, an error, the links and the number pad.
 const FORM_HEIGHT = 510;
+const INSTRUCTION = 'Digite sua senha de 6 números';
 
 function GreetingScene({ onBackPress }) {
   const { isShort } = useLayoutMetrics();
@@ -33,7 +34,7 @@ function GreetingScene({ onBackPress }) {
           {getGreeting()}
         </AppText>
       </View>
-      <AppText>Digite sua senha de 6 números</AppText>
+      {!isShort && <AppText>{INSTRUCTION}</AppText>}
     </RoadScene>
   );
 }
@@ -68,6 +69,7 @@ export default function SignInPinScreen({ navigation }) {
 
   return (
     <ScreenLayout hero={<GreetingScene onBackPress={navigation.goBack} />}>
+      {isShort && <AppText align="center">{INSTRUCTION}</AppText>}
       <CodeInput {...pinEntry.codeInputProps} />
       <PinFeedback pinEntry={pinEntry} />
       {!isPadFirst && <HelpLinks navigation={navigation} />}

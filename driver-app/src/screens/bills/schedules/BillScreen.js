@@ -18,6 +18,7 @@ export default function BillScreen({ navigation, route }) {
     );
   }
   const { transactionId } = bill;
-  if (!transactionId) return <ScheduleDetails bill={bill} />;
+  // The key resets the scroll position, so that a new status is in view.
+  if (!transactionId) return <ScheduleDetails key={bill.status} bill={bill} />;
   return <ReceiptScreen navigation={navigation} route={{ ...route, params: { transactionId } }} />;
 }

@@ -33,7 +33,7 @@ function describeSchedule({ status, scheduledFor, failureReason }, today) {
     return { icon: CircleX, tone: 'danger', title: 'Agendamento não pago', description };
   }
   if (failureReason) {
-    return { icon: CalendarClock, title: 'Ainda não paga', description: failureReason };
+    return { icon: CalendarClock, title: 'Conta ainda não paga', description: failureReason };
   }
   const description = `Pagamos ${formatBillDay(scheduledFor, today)}, a partir das 7h (Brasília). Deixe saldo na conta.`;
   return { icon: CalendarCheck, tone: 'success', title: 'Conta agendada', description };
