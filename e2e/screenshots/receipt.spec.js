@@ -59,7 +59,7 @@ test('received PIX', async ({ api, app, driver }) => {
   await endFailure();
   await app.pressButton('Tentar de novo');
   await app.expectText(MESSAGE);
-  await app.getText('Estamos fora do ar').waitFor({ state: 'hidden' });
+  await app.getText('Estamos fora do ar').first().waitFor({ state: 'hidden' });
   await app.capture('pix-received');
 });
 
