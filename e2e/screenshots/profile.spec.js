@@ -55,6 +55,8 @@ test('personal data and address', async ({ app, driver }) => {
   await app.fillField('Número', '845');
   await app.pressButton('Salvar');
   await app.expectText(', 845,');
+  await app.capture('address-saved');
+  await app.getText('Endereço salvo.').click();
 
   await app.setOnline(false);
   await app.capture('personal-data-offline');

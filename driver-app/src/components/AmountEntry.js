@@ -73,7 +73,7 @@ export default function AmountEntry({
   // An added line would move the pad's keys between two presses.
   const isCaptionReplaced = isShort && Boolean(error);
   const captionText = <CentredDetail text={caption} />;
-  const tagView = tag && !error ? <View style={styles.tag}>{tag}</View> : null;
+  const tagView = tag ? <View style={styles.tag}>{tag}</View> : null;
   const presetChips = <PresetChips presets={presets} isDisabled={isDisabled} onChange={onChange} />;
 
   // Where height is scarce, secondary parts move under the pad, which stays in view with the amount.
@@ -91,7 +91,7 @@ export default function AmountEntry({
         />
         {!isLargeText && !isCaptionReplaced && captionText}
         <FieldError message={error} />
-        {!isCompact && tagView}
+        {!isCompact && !error && tagView}
       </Panel>
       {!isLargeText && presetChips}
       {!isCompact && <CentredDetail text={note} />}

@@ -29,7 +29,7 @@ function SheetSurface({ title, subtitle, footer, onClose, children }) {
   const translateY = useMountAnimation().interpolate({ inputRange: [0, 1], outputRange: [96, 0] });
   const position = {
     marginTop: insets.top + spacing.md,
-    paddingBottom: insets.bottom + spacing.xs,
+    paddingBottom: insets.bottom + spacing.sm,
     transform: [{ translateY }],
   };
 

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: 0.6 },
   indicator: { pointerEvents: 'none' },
-  checkbox: { width: 26, height: 26, borderRadius: 7 },
+  checkbox: { width: 26, height: 26, borderRadius: 4, overflow: 'hidden' },
 });

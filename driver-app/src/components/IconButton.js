@@ -1,14 +1,16 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme/colors';
-import { radii, sizes } from '../theme/layout';
+import { radii, sizes, spacing } from '../theme/layout';
 import { useSurfaceColors } from '../theme/surface';
 
+/** `isFlush` aligns the glyph, not the touch target, with the right edge of a row. */
 export default function IconButton({
   icon: Icon,
   label,
   onPress,
   hasBadge = false,
+  isFlush = false,
   isSelected = false,
   isDisabled = false,
   style,
@@ -23,6 +25,7 @@ export default function IconButton({
       style={({ pressed }) => [
         styles.button,
         pressed && { backgroundColor: surfaceColors.surfaceMuted },
+        isFlush && styles.flush,
         isSelected && styles.selected,
         isDisabled && styles.disabled,
         style,
@@ -42,6 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  flush: { marginHorizontal: -spacing.md },
   selected: { backgroundColor: colors.accentSoft },
   disabled: { opacity: 0.4 },
   badge: {

@@ -23,11 +23,11 @@ export default function ScreenHeader({
   trailing,
 }) {
   const navigation = useContext(NavigationContext);
-  const { isLargeText } = useLayoutMetrics();
+  const { isLargeText, isShort } = useLayoutMetrics();
   const leadingButton = leadingButtons[leading];
 
   return (
-    <View style={[styles.header, isLarge && styles.large]}>
+    <View style={[styles.header, isLarge && styles.large, Boolean(subtitle) && !isShort && styles.withSubtitle]}>
       {leadingButton && (
         <IconButton {...leadingButton} onPress={onLeadingPress ?? (() => navigation.goBack())} />
       )}
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   large: { minHeight: 64, flexWrap: 'wrap', alignContent: 'center' },
+  withSubtitle: { paddingVertical: 10 },
   titles: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.xxs, paddingRight: spacing.md },
   titlesAtGutter: { paddingLeft: spacing.md },
   trailing: { flexDirection: 'row', alignItems: 'center' },

@@ -2,9 +2,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme/colors';
 import { radii, shadows, spacing } from '../theme/layout';
+import { useLayoutMetrics } from '../theme/useLayoutMetrics';
 import AppText from './AppText';
 
 export default function SegmentedControl({ label, options, value, onChange }) {
+  const hasTwoRows = useLayoutMetrics().isLargeText && options.length === 4;
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -18,6 +20,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              hasTwoRows && styles.halfWidth,
               pressed && styles.pressed,
               isSelected && styles.selected,
             ]}
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.button - spacing.xs,
   },
+  halfWidth: { minWidth: '40%' },
   pressed: { backgroundColor: colors.background },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },
 });

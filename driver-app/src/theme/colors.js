@@ -40,7 +40,7 @@ export const colors = {
 
 export const gradients = {
   inverse: [colors.surfaceInverse, colors.surfaceInverse, '#3a2a10', '#5a320c'],
-  edgeShadow: ['rgba(11, 12, 15, 0)', 'rgba(11, 12, 15, 0.1)'],
+  edgeShadow: ['rgba(11, 12, 15, 0)', 'rgba(11, 12, 15, 0.07)'],
   progress: [colors.accent, colors.highlight],
 };
 

@@ -128,6 +128,11 @@ h3 {
   overflow-x: auto;
 }
 
+.fragment > form:not(.inline) + form {
+  padding-top: 12px;
+  border-top: 1.5px solid var(--divider);
+}
+
 .fragment:empty,
 output:empty {
   display: none;
@@ -272,6 +277,12 @@ select {
   width: 100%;
 }
 
+select {
+  padding-right: 36px;
+  background: var(--surface) url('/chevron.svg') no-repeat right 12px center;
+  appearance: none;
+}
+
 button {
   padding: 0 16px;
   font-weight: 700;
@@ -318,6 +329,7 @@ button {
   font:
     700 12px/18px Inter,
     sans-serif;
+  text-transform: capitalize;
   white-space: nowrap;
 }
 

@@ -30,7 +30,7 @@ export function toAddressValues(address) {
 }
 
 export function formatAddress({ street, number, complement, district, city, uf }) {
-  return [street, number, complement, district, `${city.trim()} - ${uf}`]
+  return [street, number, complement, district, city, uf]
     .map((part) => part?.trim())
     .filter(Boolean)
     .join(', ');

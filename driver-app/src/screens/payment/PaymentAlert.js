@@ -6,7 +6,7 @@ import { READ_ONLY_RESTRICTIONS } from '../../hooks/usePaymentRestriction';
 /** Says why a `usePayment` or `usePinAction` is disabled, or why it was refused. */
 export default function PaymentAlert({ payment: { error, restriction } }) {
   if (READ_ONLY_RESTRICTIONS[restriction?.cause]) {
-    return <ReadOnlyBanner message={restriction.message} />;
+    return <ReadOnlyBanner message="Aguarde a conexão voltar." />;
   }
   if (restriction) {
     return <AlertBanner tone="warning" title={restriction.title} message={restriction.message} />;

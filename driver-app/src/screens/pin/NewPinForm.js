@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
+import AppText from '../../components/AppText';
 import CodeInput from '../../components/CodeInput';
 import NumberPad from '../../components/NumberPad';
 import PageHeading from '../../components/PageHeading';
 import Spacer from '../../components/Spacer';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { usePinEntry } from '../../hooks/usePinEntry';
+import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import PinFeedback from '../payment/PinFeedback';
 import { findPinWeakness } from './pinRules';
 
@@ -30,6 +32,9 @@ export default function NewPinForm({
 }) {
   const [firstPin, setFirstPin] = useState(null);
   const isConfirming = firstPin !== null;
+  const advice = isConfirming ? confirmationDescription : description;
+  const { isShort, isLargeText } = useLayoutMetrics();
+  const isPadFirst = isShort && isLargeText;
   useAnnouncement(isConfirming ? CONFIRMATION_TITLE : null);
 
   function acceptFirstPin(pin) {
@@ -60,12 +65,13 @@ export default function NewPinForm({
     <>
       <PageHeading
         title={isConfirming ? CONFIRMATION_TITLE : title}
-        description={isConfirming ? confirmationDescription : description}
+        description={isPadFirst ? undefined : advice}
       />
       <CodeInput {...pinEntry.codeInputProps} />
       <PinFeedback pinEntry={pinEntry} />
       <Spacer />
       <NumberPad {...pinEntry.numberPadProps} />
+      {isPadFirst && <AppText color="textSecondary">{advice}</AppText>}
     </>
   );
 }

@@ -25,11 +25,12 @@ function UnknownOutcome({ navigation }) {
 }
 
 function Restriction({ restriction: { cause, title, message }, navigation }) {
+  const heading = title.replace(/\.$/, '');
   if (cause !== 'pin_locked') {
     return (
       <EmptyState
         icon={WifiOff}
-        title={title}
+        tone="neutral" title={heading}
         description="Você troca a senha assim que a conexão voltar."
       />
     );
@@ -37,7 +38,7 @@ function Restriction({ restriction: { cause, title, message }, navigation }) {
   return (
     <EmptyState
       icon={Lock}
-      title={title}
+      title={heading}
       description={message}
       actionLabel="Recuperar senha"
       onActionPress={() => navigation.replace('PinRecovery')}

@@ -33,7 +33,7 @@ export default function SupportScreen() {
         title="Cuidado com golpes."
         message="Nossa equipe nunca pede sua senha nem os códigos que enviamos."
       />
-      <SectionHeader title="Viu algo que não foi você?" variant="label" />
+      <SectionHeader title="Viu algo estranho na conta?" variant="label" />
       <ListPanel>
         <NavigationItem icon={Lock} title="Trocar senha" routeName="ChangePin" />
         <NavigationItem icon={CreditCard} title="Bloquear cartão" routeName="Card" />

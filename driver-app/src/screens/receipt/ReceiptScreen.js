@@ -8,7 +8,6 @@ import QueryFallback from '../../components/QueryFallback';
 import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import { useDevice } from '../../hooks/useDevice';
-import { useLayoutMetrics } from '../../theme/useLayoutMetrics';
 import { toBrasiliaTime } from '../../utils/dates';
 import FuelReceiptExtras from './FuelReceiptExtras';
 import OriginalReceiptLink from './OriginalReceiptLink';
@@ -33,7 +32,6 @@ function ShareButton({ receipt, viewRef }) {
 export default function ReceiptScreen({ navigation, route }) {
   const { transactionId } = route.params;
   const { receipt, updatedAt, ...query } = useReceipt(transactionId);
-  const { isShort } = useLayoutMetrics();
   const panelRef = useRef(null);
 
   if (!receipt) {
@@ -44,26 +42,14 @@ export default function ReceiptScreen({ navigation, route }) {
     );
   }
 
-  const reportButton = (
+  const footer = isSettled(receipt) ? (
+    <ShareButton receipt={receipt} viewRef={panelRef} />
+  ) : (
     <Button
-      variant="text"
-      label="Tive um problema"
-      onPress={() => navigation.navigate('ReportProblem', { transactionId })}
+      variant="secondary"
+      label="Voltar ao início"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
     />
-  );
-  const footer = (
-    <>
-      {isSettled(receipt) ? (
-        <ShareButton receipt={receipt} viewRef={panelRef} />
-      ) : (
-        <Button
-          variant="secondary"
-          label="Voltar ao início"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-        />
-      )}
-      {!isShort && reportButton}
-    </>
   );
 
   return (
@@ -74,7 +60,11 @@ export default function ReceiptScreen({ navigation, route }) {
       {receipt.type === 'fuel' && receipt.fuel && <FuelReceiptExtras receipt={receipt} />}
       {receipt.refundableCents > 0 && <PixRefundLink receipt={receipt} />}
       {receipt.originalTransactionId && <OriginalReceiptLink receipt={receipt} />}
-      {isShort && reportButton}
+      <Button
+        variant="text"
+        label="Tive um problema"
+        onPress={() => navigation.navigate('ReportProblem', { transactionId })}
+      />
     </ScreenLayout>
   );
 }

@@ -102,6 +102,7 @@ function ReceiveCode({ code, keys }) {
             pixKey={pixKey}
             trailing={
               <IconButton
+                isFlush
                 icon={Copy}
                 label={`Copiar chave ${pixKey.displayValue}`}
                 onPress={() => copyText(pixKey.value, 'Chave copiada.')}

@@ -12,10 +12,12 @@ import QrCode from '../../../components/QrCode';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
+import { useLayoutMetrics } from '../../../theme/useLayoutMetrics';
 
 export default function ReceiveCodePanel({ code }) {
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
+  const { isNarrow } = useLayoutMetrics();
   const { keyId, amountCents, brCode } = code;
   const StatusIcon = isReadOnly ? WifiOff : Loader;
 
@@ -29,8 +31,8 @@ export default function ReceiveCodePanel({ code }) {
       </View>
       <QrCode value={brCode} label="QR do Pix" />
       <View style={styles.status}>
-        <StatusIcon size={16} color={colors.textSecondary} style={styles.statusIcon} />
-        <AppText variant="detail">
+        {!isNarrow && <StatusIcon size={16} color={colors.textSecondary} style={styles.statusIcon} />}
+        <AppText variant="detail" align={isNarrow ? 'center' : 'left'}>
           {isReadOnly
             ? 'O QR funciona sem internet, mas só dá para confirmar o Pix quando a conexão voltar.'
             : 'Avisamos aqui quando o dinheiro cair'}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
@@ -19,6 +20,7 @@ import { transferSchema } from './transferRules';
 const TITLE = 'Devolver Pix';
 
 function RefundUnavailable({ receipt }) {
+  const navigation = useNavigation();
   const isFullyRefunded = receipt.refundedCents === receipt.amountCents;
   return (
     <ScreenLayout title={TITLE}>
@@ -27,6 +29,8 @@ function RefundUnavailable({ receipt }) {
         tone="neutral"
         title={isFullyRefunded ? 'Este Pix já foi devolvido' : 'O prazo de 90 dias terminou'}
         description="Para mandar dinheiro a esta pessoa, faça um Pix novo."
+        actionLabel="Fazer um Pix"
+        onActionPress={() => navigation.replace('PixHome')}
       />
     </ScreenLayout>
   );
