@@ -8,7 +8,6 @@ import { openSignInPin } from '../support/signIn.js';
 test.use({ hasOwnServer: true });
 test.skip(({ isStress }) => isStress, 'The demo data has no stress variant');
 
-// The README's picture of the app is made from these screenshots.
 test('demo data and sandbox page', async ({ api, app, page }) => {
   test.slow();
   await runSeed(api);

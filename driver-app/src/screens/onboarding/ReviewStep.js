@@ -66,17 +66,12 @@ export default function ReviewStep({ header, draft, pin, onOpenStep }) {
       <Button label="Tentar de novo" onPress={terms.refetch} />
     </>
   ) : (
-    <>
-      {wasSubmitPressed && !areTermsAccepted && (
-        <FieldError message="Aceite os termos, no fim da página." />
-      )}
       <UploadButton
         upload={upload}
         label="Abrir minha conta"
         isLoading={upload.isPending || terms.isLoading}
         onPress={submitDraft}
       />
-    </>
   );
 
   return (
@@ -94,9 +89,13 @@ export default function ReviewStep({ header, draft, pin, onOpenStep }) {
             variant="text"
             icon={FileText}
             label="Ler os termos e o aviso"
+ labelAlign="left"
             onPress={() => navigation.navigate('Terms')}
             style={styles.termsLink}
           />
+          {wasSubmitPressed && !areTermsAccepted && (
+<FieldError message="Aceite os termos para abrir a conta." />
+)}
         </>
       )}
     </ScreenLayout>

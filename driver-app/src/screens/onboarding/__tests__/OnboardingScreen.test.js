@@ -45,7 +45,7 @@ test('submits nothing until the terms are accepted', async () => {
 
   await pressButton(user, 'Abrir minha conta');
 
-  expect(screen.getByText('Aceite os termos, no fim da página.')).toBeOnTheScreen();
+  expect(screen.getByText('Aceite os termos para abrir a conta.')).toBeOnTheScreen();
   expect(server.getRequests('POST /onboarding')).toEqual([]);
 });
 
