@@ -58,7 +58,7 @@ export default function ListItem({
       </View>
       {!isNarrow && summary}
       {trailing}
-      {hasChevron && <ChevronRight size={20} color={colors.text} />}
+      {hasChevron && <ChevronRight size={20} color={colors.text} style={isNarrow ? styles.narrowChevron : undefined} />}
     </>
   );
 
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  narrowChevron: { marginHorizontal: -6 },
   dimmed: { opacity: 0.5 },
   texts: { flex: 1 },
   summaryBeside: { maxWidth: '55%', alignItems: 'flex-end', gap: spacing.xxs },

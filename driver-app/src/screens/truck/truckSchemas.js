@@ -18,7 +18,7 @@ export const truckSchema = object({
     .transform((plate) => plate || undefined)
     .test(
       'plate',
-      'Confira a placa. Ela é como ABC1D23 ou ABC1234.',
+      'Confira a placa. Exemplo: ABC1D23 ou ABC1234',
       (plate) => !plate || isValidLicensePlate(plate),
     ),
   tankLitres: createQuantitySchema({
