@@ -9,7 +9,11 @@ async function openMenuItem(app, driver, name) {
 }
 
 test('menu, support and data export', async ({ app, driver }) => {
-  const restoreTerms = await app.failRequests('GET /terms', { status: 429, code: 'rate_limited', title: 'Aguarde um pouco e tente de novo.' });
+  const restoreTerms = await app.failRequests('GET /terms', {
+    status: 429,
+    code: 'rate_limited',
+    title: 'Aguarde um pouco e tente de novo.',
+  });
   await app.open(driver, { hasScreenLock: true });
   await app.selectTab('Perfil');
   await app.expectText('Conta Trecho');

@@ -8,8 +8,9 @@ import { CURRENCY_PREFIX } from '../utils/money';
 const defaultColors = { detail: 'textSecondary', label: 'textSecondary' };
 
 /** Prevents a line break between "R$" and its figure, also in the server's texts. */
-function joinCurrencyPrefixes(child) {
-  return typeof child === 'string' ? child.replaceAll('R$ ', CURRENCY_PREFIX) : child;
+function joinCurrencyPrefixes(node) {
+  if (Array.isArray(node)) return Children.map(node, joinCurrencyPrefixes);
+  return typeof node === 'string' ? node.replaceAll('R$ ', CURRENCY_PREFIX) : node;
 }
 
 /** `variant` is a key of `textVariants`, and `color` a key of `colors`. */
@@ -27,7 +28,7 @@ export default function AppText({ variant = 'body', color, align, style, childre
       ]}
       {...textProps}
     >
-      {Children.map(children, joinCurrencyPrefixes)}
+      {joinCurrencyPrefixes(children)}
     </Text>
   );
 }

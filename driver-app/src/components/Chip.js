@@ -32,7 +32,9 @@ export default function Chip({
       {...pressableProps}
     >
       {Icon && <Icon size={18} color={colors.text} />}
-      <AppText variant="detailStrong" align="center">{label}</AppText>
+      <AppText variant="detailStrong" align="center">
+        {label}
+      </AppText>
       {TrailingIcon && <TrailingIcon size={16} color={colors.text} />}
     </Pressable>
   );

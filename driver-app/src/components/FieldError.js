@@ -15,7 +15,13 @@ export default function FieldError({ message }) {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View ref={viewRef} accessible role="alert" onLayout={() => revealView?.(viewRef)} style={styles.row}>
+    <View
+      ref={viewRef}
+      accessible
+      role="alert"
+      onLayout={() => revealView?.(viewRef)}
+      style={styles.row}
+    >
       {!isLargeText && <CircleAlert size={16} color={colors.danger} style={styles.icon} />}
       <AppText variant="detailStrong" color="danger">
         {message}

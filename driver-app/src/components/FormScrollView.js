@@ -23,18 +23,17 @@ export default function FormScrollView(scrollViewProps) {
       const viewportBottom = scrollView.getBoundingClientRect().bottom;
       const hiddenHeight = viewRef.current.getBoundingClientRect().bottom - viewportBottom;
       if (hiddenHeight > 0) {
-        scrollView.scrollTo({ y: scrollView.scrollTop + hiddenHeight + spacing.md, animated: false });
+        scrollView.scrollTo({
+          y: scrollView.scrollTop + hiddenHeight + spacing.md,
+          animated: false,
+        });
       }
     });
   }, []);
 
   return (
     <RevealViewContext value={revealView}>
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        {...scrollViewProps}
-      />
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" {...scrollViewProps} />
     </RevealViewContext>
   );
 }

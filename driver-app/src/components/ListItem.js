@@ -58,7 +58,13 @@ export default function ListItem({
       </View>
       {!isNarrow && summary}
       {trailing}
-      {hasChevron && <ChevronRight size={20} color={colors.text} style={isNarrow ? styles.narrowChevron : undefined} />}
+      {hasChevron && (
+        <ChevronRight
+          size={20}
+          color={colors.text}
+          style={isNarrow ? styles.narrowChevron : undefined}
+        />
+      )}
     </>
   );
 

@@ -16,7 +16,10 @@ export default function PinnedFooter({ isRaised, children }) {
   return (
     <View style={[styles.footer, isShort && styles.shortFooter]}>
       {isRaised && (
-        <LinearGradient colors={gradients.edgeShadow} style={[styles.edge, { borderColor: border }]} />
+        <LinearGradient
+          colors={gradients.edgeShadow}
+          style={[styles.edge, { borderColor: border }]}
+        />
       )}
       {children}
     </View>

@@ -27,7 +27,13 @@ export default function ScreenHeader({
   const leadingButton = leadingButtons[leading];
 
   return (
-    <View style={[styles.header, isLarge && styles.large, Boolean(subtitle) && !isShort && styles.withSubtitle]}>
+    <View
+      style={[
+        styles.header,
+        isLarge && styles.large,
+        Boolean(subtitle) && !isShort && styles.withSubtitle,
+      ]}
+    >
       {leadingButton && (
         <IconButton {...leadingButton} onPress={onLeadingPress ?? (() => navigation.goBack())} />
       )}

@@ -66,12 +66,12 @@ export default function ReviewStep({ header, draft, pin, onOpenStep }) {
       <Button label="Tentar de novo" onPress={terms.refetch} />
     </>
   ) : (
-      <UploadButton
-        upload={upload}
-        label="Abrir minha conta"
-        isLoading={upload.isPending || terms.isLoading}
-        onPress={submitDraft}
-      />
+    <UploadButton
+      upload={upload}
+      label="Abrir minha conta"
+      isLoading={upload.isPending || terms.isLoading}
+      onPress={submitDraft}
+    />
   );
 
   return (
@@ -89,13 +89,13 @@ export default function ReviewStep({ header, draft, pin, onOpenStep }) {
             variant="text"
             icon={FileText}
             label="Ler os termos e o aviso"
- labelAlign="left"
+            labelAlign="left"
             onPress={() => navigation.navigate('Terms')}
             style={styles.termsLink}
           />
           {wasSubmitPressed && !areTermsAccepted && (
-<FieldError message="Aceite os termos para abrir a conta." />
-)}
+            <FieldError message="Aceite os termos para abrir a conta." />
+          )}
         </>
       )}
     </ScreenLayout>

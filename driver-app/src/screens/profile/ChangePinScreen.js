@@ -30,7 +30,8 @@ function Restriction({ restriction: { cause, title, message }, navigation }) {
     return (
       <EmptyState
         icon={WifiOff}
-        tone="neutral" title={heading}
+        tone="neutral"
+        title={heading}
         description="Você troca a senha assim que a conexão voltar."
       />
     );

@@ -37,7 +37,12 @@ export default function AccountDetails() {
           overline={`Trecho · agência ${account.branch}`}
           title={`Conta ${account.number}`}
           trailing={
-            <IconButton isFlush icon={Share2} label="Compartilhar agência e conta" onPress={shareDetails} />
+            <IconButton
+              isFlush
+              icon={Share2}
+              label="Compartilhar agência e conta"
+              onPress={shareDetails}
+            />
           }
         />
       </ListPanel>

@@ -31,7 +31,9 @@ export default function ReceiveCodePanel({ code }) {
       </View>
       <QrCode value={brCode} label="QR do Pix" />
       <View style={styles.status}>
-        {!isNarrow && <StatusIcon size={16} color={colors.textSecondary} style={styles.statusIcon} />}
+        {!isNarrow && (
+          <StatusIcon size={16} color={colors.textSecondary} style={styles.statusIcon} />
+        )}
         <AppText variant="detail" align={isNarrow ? 'center' : 'left'}>
           {isReadOnly
             ? 'O QR funciona sem internet, mas só dá para confirmar o Pix quando a conexão voltar.'
