@@ -34,7 +34,13 @@ test.describe(() => {
     await app.expectText('Nenhum posto encontrado');
     await app.capture('no-results');
 
-    await api.control.createStation({ name: 'Posto Teles Pires', city: 'Sinop', lat: -11.86, lng: -55.5, isConnected: false });
+    await api.control.createStation({
+      name: 'Posto Teles Pires',
+      city: 'Sinop',
+      lat: -11.86,
+      lng: -55.5,
+      isConnected: false,
+    });
     await api.control.advanceClock(9 * 24 * 3600);
     await app.restart();
     await app.selectTab('Postos');

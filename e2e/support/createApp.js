@@ -27,7 +27,7 @@ export async function createApp({ page, previewUrl, apiUrl, fontScale }) {
     page.evaluate((call) => window.trechoDevice.controls[call.name](call.value), { name, value });
 
   /** Launches the app, signed in if `token` is given. `createFakeDevice` lists `devicePreset`. */
-  async function open({ token } = {}, devicePreset = {}) {
+  async function openApp({ token } = {}, devicePreset = {}) {
     Object.assign(preset, { token }, devicePreset);
     await page.goto(`${previewUrl}/?${new URLSearchParams({ preset: JSON.stringify(preset) })}`);
   }
@@ -39,8 +39,8 @@ export async function createApp({ page, previewUrl, apiUrl, fontScale }) {
   return {
     ...createNetworkControls(page, apiUrl),
     page,
-    open,
-    restart: () => open(),
+    open: openApp,
+    restart: () => openApp(),
     getText,
     getButton: (name) => getByRole('button', name),
     expectText: (text) => expect(getText(text).first()).toBeVisible(),

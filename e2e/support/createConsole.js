@@ -19,7 +19,7 @@ export function createConsole({ page, apiUrl }) {
   const skeletons = page.getByRole('status', { name: 'Carregando' });
 
   /** Opens `path` under `/console`, signed in if `cookie` (`name=value`) is given. */
-  async function open(path, { cookie } = {}) {
+  async function openPage(path, { cookie } = {}) {
     if (cookie) {
       const [name, value] = cookie.split('=');
       await page.context().addCookies([{ name, value, url: apiUrl }]);
@@ -30,7 +30,7 @@ export function createConsole({ page, apiUrl }) {
   }
 
   /** Captures the page once it has loaded. */
-  async function capture(name) {
+  async function capturePage(name) {
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(skeletons).toHaveCount(0);
     await captureDesktopPage(page, name);
@@ -39,8 +39,8 @@ export function createConsole({ page, apiUrl }) {
   return {
     ...network,
     page,
-    open,
-    capture,
+    open: openPage,
+    capture: capturePage,
     getText,
     expectText,
     getButton: (name) => getByRole('button', name),
@@ -60,19 +60,19 @@ export function createConsole({ page, apiUrl }) {
     async captureRequestStates(name, { path, endpoint, member }) {
       const endFailure = await network.failRequests(endpoint);
       const releaseRequests = await network.holdRequests(endpoint);
-      await open(path, member);
+      await openPage(path, member);
       await expect(skeletons.first()).toBeVisible();
       await captureDesktopPage(page, `${name}-loading`);
       releaseRequests();
       await expectText('Não deu para carregar');
-      await capture(`${name}-error`);
+      await capturePage(`${name}-error`);
       await endFailure();
     },
 
     /** Opens the dialog of the button `buttonName`, captures it, and closes it. */
     async captureDialog(buttonName, name) {
       await getByRole('button', buttonName).click();
-      await capture(name);
+      await capturePage(name);
       await page.keyboard.press('Escape');
     },
   };

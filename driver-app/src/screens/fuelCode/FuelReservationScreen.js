@@ -25,7 +25,7 @@ export default function FuelReservationScreen() {
   return (
     <FuelHoldLayout
       title="Abastecer sem sinal"
-      subtitle="Reserva por 12 horas"
+      subtitle="Vale 12 horas"
       actionLabel="Gerar código"
       payment={payment}
       cents={maxCents}
