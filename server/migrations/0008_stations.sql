@@ -43,7 +43,8 @@ CREATE TABLE stations (
 );
 CREATE UNIQUE INDEX stations_by_api_key ON stations (api_key_hash) WHERE api_key_hash IS NOT NULL;
 CREATE INDEX stations_by_position ON stations USING gist (position) WHERE active;
-CREATE INDEX stations_by_trigram ON stations USING gin (search_text gin_trgm_ops);
+-- Imported stations start inactive, so an import does not write this index.
+CREATE INDEX stations_by_trigram ON stations USING gin (search_text gin_trgm_ops) WHERE active;
 CREATE INDEX stations_by_search_text ON stations (search_text, id);
 
 -- Separate from stations, so that a poll rewrites no search index.
